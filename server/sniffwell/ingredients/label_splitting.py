@@ -1,0 +1,37 @@
+"""Splitting of an ingredient label into raw materials."""
+
+import re
+
+_OPENING_BRACKETS = "([{（"
+_CLOSING_BRACKETS = ")]}）"
+# A comma between two digits is a decimal or thousands separator, not a delimiter.
+_DELIMITER_PATTERN = re.compile(
+    rf"[{re.escape(_OPENING_BRACKETS + _CLOSING_BRACKETS)};；，、،]|(?<!\d),|,(?!\d)"
+)
+
+
+def split_label(text: str) -> list[str]:
+    """Return the raw materials of text in label order, trimmed and otherwise unchanged.
+
+    Commas and semicolons separate raw materials unless a pair of brackets encloses them.
+    """
+    separator_indexes = _find_separator_indexes(text)
+    start_indexes = [0, *(index + 1 for index in separator_indexes)]
+    end_indexes = [*separator_indexes, len(text)]
+    segments = (text[start:end] for start, end in zip(start_indexes, end_indexes, strict=True))
+    return [segment.strip() for segment in segments if segment.strip()]
+
+
+def _find_separator_indexes(text: str) -> list[int]:
+    separator_indexes: list[int] = []
+    # For each open bracket, the number of separators before it. Enclosed separators are
+    # discarded only when the bracket closes, so an unclosed bracket encloses nothing.
+    separator_counts: list[int] = []
+    for match in _DELIMITER_PATTERN.finditer(text):
+        if match.group() in _OPENING_BRACKETS:
+            separator_counts.append(len(separator_indexes))
+        elif match.group() not in _CLOSING_BRACKETS:
+            separator_indexes.append(match.start())
+        elif separator_counts:
+            del separator_indexes[separator_counts.pop() :]
+    return separator_indexes
