@@ -1,0 +1,88 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Screens shown above the tab bar. Every tab's stack can open each of them. */
+export type TabStackParamList = {
+  Home: undefined;
+  Notifications: undefined;
+  Recommendations: undefined;
+
+  Catalogue: { query?: string } | undefined;
+  Compare: undefined;
+  SavedProducts: undefined;
+
+  Dictionary: { query?: string } | undefined;
+  DictionaryEntry: { entryId: string };
+
+  Community: undefined;
+  MyPosts: undefined;
+  BlockedMembers: undefined;
+
+  Trials: undefined;
+  MyTrials: undefined;
+
+  Points: undefined;
+  Campaigns: undefined;
+
+  MyPage: undefined;
+  MyReviews: undefined;
+  CatalogueRequests: undefined;
+  Inquiries: undefined;
+  Settings: undefined;
+
+  Moderator: undefined;
+  ModeratorProducts: undefined;
+  ModeratorDictionary: undefined;
+  ModeratorTrials: undefined;
+  ModeratorCampaigns: undefined;
+  ModeratorMembers: undefined;
+  ModeratorErrorReports: undefined;
+  AuditLog: undefined;
+};
+
+/** Screens that cover the tab bar: forms, and screens with a pinned action. */
+export type FullScreenParamList = {
+  SignIn: undefined;
+  ProfileForm: undefined;
+  PetForm: { petId?: string; species?: 'dog' | 'cat' } | undefined;
+  DeleteAccount: undefined;
+  Licenses: undefined;
+  LegalDocument: { documentType: 'terms' | 'privacy' };
+
+  Product: { productId: string };
+  ReviewForm: { productId: string };
+
+  Post: { postId: string };
+  PostForm: { postId?: string } | undefined;
+  Report: { targetType: 'review' | 'post' | 'comment'; targetId: string };
+
+  Trial: { eventId: string };
+
+  Campaign: { campaignId: string };
+
+  CatalogueRequestForm: {
+    type: 'newProduct' | 'ingredient' | 'correction';
+    productId?: string;
+    query?: string;
+  };
+
+  InquiryForm: undefined;
+};
+
+export type TabName = 'HomeTab' | 'CatalogueTab' | 'DictionaryTab' | 'CommunityTab' | 'MyPageTab';
+
+export type TabParamList = Record<TabName, NavigatorScreenParams<TabStackParamList> | undefined>;
+
+export type RootStackParamList = TabStackParamList &
+  FullScreenParamList & { Tabs: NavigatorScreenParams<TabParamList> | undefined };
+
+export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
