@@ -22,6 +22,20 @@ def split_label(text: str) -> list[str]:
     return [segment.strip() for segment in segments if segment.strip()]
 
 
+def remove_bracketed_text(text: str) -> str:
+    """Return text without brackets and their contents. An unclosed bracket runs to the end."""
+    characters = []
+    depth = 0
+    for character in text:
+        if character in _OPENING_BRACKETS:
+            depth += 1
+        elif character in _CLOSING_BRACKETS:
+            depth = max(depth - 1, 0)
+        elif depth == 0:
+            characters.append(character)
+    return "".join(characters)
+
+
 def _find_separator_indexes(text: str) -> list[int]:
     separator_indexes: list[int] = []
     # For each open bracket, the number of separators before it. Enclosed separators are
