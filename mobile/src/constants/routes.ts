@@ -69,9 +69,12 @@ export type FullScreenParamList = {
   InquiryForm: undefined;
 };
 
-export type TabName = 'HomeTab' | 'CatalogueTab' | 'DictionaryTab' | 'CommunityTab' | 'MyPageTab';
+export type TabRootName = 'Home' | 'Catalogue' | 'Dictionary' | 'Community' | 'MyPage';
 
-export type TabParamList = Record<TabName, NavigatorScreenParams<TabStackParamList> | undefined>;
+export type TabParamList = Record<
+  `${TabRootName}Tab`,
+  NavigatorScreenParams<TabStackParamList> | undefined
+>;
 
 export type RootStackParamList = TabStackParamList &
   FullScreenParamList & { Tabs: NavigatorScreenParams<TabParamList> | undefined };

@@ -1,0 +1,63 @@
+import type { ComponentType } from 'react';
+
+import type { SignInResult } from '@/lib/api/generated/types.gen';
+
+export interface TokenStorage {
+  readToken: () => Promise<string | null>;
+  writeToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export interface PhotoPicker {
+  /** Resolves to whether access is granted. */
+  requestPermission: (source: PhotoSource) => Promise<boolean>;
+  /** Resolves to the temporary URIs of resized JPEG files; empty when the user cancels. */
+  pickPhotos: (source: PhotoSource, maxCount: number) => Promise<string[]>;
+}
+
+/** Picked photos, addressed by file name because iOS moves the app's directory on an update. */
+export interface PhotoStorage {
+  saveFile: (fileName: string, temporaryUri: string) => Promise<void>;
+  getFileUri: (fileName: string) => string;
+  listFileNames: () => string[];
+  deleteFile: (fileName: string) => void;
+  /** Builds the multipart body of `POST /media`. */
+  buildUploadBody: (fileName: string) => Promise<FormData>;
+}
+
+export interface DatePickerProps {
+  title: string;
+  mode: 'date' | 'datetime';
+  initialDate: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onConfirm: (date: Date) => void;
+  onCancel: () => void;
+}
+
+/** What an entry point hands to `App`. */
+export interface Dependencies {
+  /** The API's origin, with no trailing slash. */
+  apiUrl: string;
+  tokenStorage: TokenStorage;
+  photoPicker: PhotoPicker;
+  photoStorage: PhotoStorage;
+  openSystemSettings: () => Promise<void>;
+  /** A modal picker that is open while it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Rendered under the email form of Sign-in. */
+  SignInFooter?: ComponentType<{ onSignIn: (result: SignInResult) => Promise<void> }>;
+}
+
+let currentDependencies: Dependencies | undefined;
+
+export function setDependencies(dependencies: Dependencies): void {
+  currentDependencies = dependencies;
+}
+
+export function getDependencies(): Dependencies {
+  if (!currentDependencies) throw new Error('getDependencies was called before initializeApp');
+  return currentDependencies;
+}
