@@ -1,0 +1,3 @@
+from sniffwell.cli import cli
+
+cli(prog_name="python -m sniffwell")

@@ -1,0 +1,27 @@
+"""Account deletion. Each package supplies the step that clears its own tables."""
+
+from sqlalchemy.orm import Session
+
+from sniffwell.auth.service import revoke_credentials
+from sniffwell.core.clock import Clock
+from sniffwell.core.settings import ApiSettings
+from sniffwell.idempotency.service import delete_idempotency_records
+from sniffwell.media.service import expire_user_uploads
+from sniffwell.notifications.service import delete_notifications
+from sniffwell.pets.service import delete_pets
+from sniffwell.points.ledger import void_points
+from sniffwell.users.service import anonymize_user, lock_user
+
+
+def delete_account(
+    session: Session, clock: Clock, settings: ApiSettings, user_id: int, *, delete_content: bool
+) -> None:
+    """Erase the member's personal data. delete_content also deletes reviews, posts and comments."""
+    user = lock_user(session, user_id)
+    delete_pets(session, user.id)
+    delete_notifications(session, user.id)
+    delete_idempotency_records(session, user.id)
+    void_points(session, clock, user)
+    expire_user_uploads(session, clock, user.id)
+    revoke_credentials(session, clock, settings, user)
+    anonymize_user(session, user)

@@ -1,0 +1,38 @@
+"""Settings read from the environment. Each entry point loads only the groups that it uses."""
+
+from pathlib import Path
+from typing import Literal
+from zoneinfo import ZoneInfo
+
+from pydantic import EmailStr, Field, PositiveInt, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class EnvironmentSettings(BaseSettings):
+    # A validation error would otherwise print the other settings, secrets included.
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    database_url: SecretStr
+
+
+class MediaSettings(EnvironmentSettings):
+    media_directory: Path
+
+
+class SmtpSettings(EnvironmentSettings):
+    smtp_host: str
+    smtp_port: PositiveInt = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str
+
+
+class ApiSettings(EnvironmentSettings):
+    jwt_secret: SecretStr = Field(min_length=32)
+    support_email: EmailStr | None = None
+    service_time_zone: ZoneInfo = ZoneInfo("UTC")
+    code_request_limit_per_ip_per_hour: PositiveInt = 60
+    write_limit_per_minute: PositiveInt = 120

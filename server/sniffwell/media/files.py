@@ -1,0 +1,33 @@
+"""Maps an image URL to its two files: <name> and thumbnails/<name>."""
+
+import secrets
+
+import structlog
+
+from sniffwell.core.error_codes import ErrorCode
+from sniffwell.core.errors import ApiError
+from sniffwell.core.media_storage import MediaStorage
+from sniffwell.media.images import EncodedImage
+
+URL_PREFIX = "/media/"
+THUMBNAIL_KEY_PREFIX = "thumbnails/"
+
+logger = structlog.get_logger()
+
+
+def write_image_files(storage: MediaStorage, image: EncodedImage) -> str:
+    """Store both sizes under an unguessable name and return the URL of the large one."""
+    file_name = f"{secrets.token_hex(16)}.jpg"
+    try:
+        storage.write_file(file_name, image.large)
+        storage.write_file(THUMBNAIL_KEY_PREFIX + file_name, image.thumbnail)
+    except OSError as error:
+        logger.error("media_write_failed", exc_info=error)
+        raise ApiError(ErrorCode.MEDIA_UNAVAILABLE, "media storage is not writable") from error
+    return URL_PREFIX + file_name
+
+
+def delete_image_files(storage: MediaStorage, url: str) -> None:
+    file_name = url.removeprefix(URL_PREFIX)
+    storage.delete_file(file_name)
+    storage.delete_file(THUMBNAIL_KEY_PREFIX + file_name)

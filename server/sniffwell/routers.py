@@ -1,0 +1,19 @@
+"""Every router of the API. Importing this module also registers every table."""
+
+from sniffwell.account.router import router as account_router
+from sniffwell.auth.router import router as auth_router
+from sniffwell.core.health import router as health_router
+from sniffwell.media.router import router as media_router
+from sniffwell.notifications.router import router as notifications_router
+from sniffwell.pets.router import router as pets_router
+from sniffwell.points.router import router as points_router
+
+ROUTERS = [
+    account_router,
+    auth_router,
+    health_router,
+    media_router,
+    notifications_router,
+    pets_router,
+    points_router,
+]

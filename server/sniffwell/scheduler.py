@@ -1,0 +1,42 @@
+"""Periodic jobs. Every server process runs all of them, so each one is idempotent."""
+
+from collections.abc import Callable, Mapping
+from datetime import UTC, datetime, timedelta
+
+from apscheduler.executors.pool import ThreadPoolExecutor
+from apscheduler.schedulers.background import BackgroundScheduler
+
+from sniffwell.auth.jobs import delete_expired_credentials
+from sniffwell.core.dependencies import Dependencies
+from sniffwell.core.jobs import delete_expired_rate_limit_counters
+from sniffwell.idempotency.jobs import delete_expired_idempotency_records
+from sniffwell.media.jobs import delete_expired_uploads
+
+JobIntervals = Mapping[Callable[[Dependencies], None], timedelta]
+
+JOB_THREAD_COUNT = 2
+JOB_INTERVALS: JobIntervals = {
+    delete_expired_credentials: timedelta(hours=1),
+    delete_expired_idempotency_records: timedelta(hours=1),
+    delete_expired_rate_limit_counters: timedelta(hours=1),
+    delete_expired_uploads: timedelta(minutes=1),
+}
+
+
+def create_scheduler(
+    dependencies: Dependencies, job_intervals: JobIntervals
+) -> BackgroundScheduler:
+    """Schedule each job to run at start-up, which catches up after downtime, then periodically."""
+    scheduler = BackgroundScheduler(
+        timezone=UTC, executors={"default": ThreadPoolExecutor(JOB_THREAD_COUNT)}
+    )
+    for job, interval in job_intervals.items():
+        scheduler.add_job(
+            job,
+            "interval",
+            args=[dependencies],
+            seconds=interval.total_seconds(),
+            next_run_time=datetime.now(UTC),
+            misfire_grace_time=None,
+        )
+    return scheduler
