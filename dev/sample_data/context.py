@@ -1,0 +1,42 @@
+from dataclasses import dataclass, field
+from datetime import timedelta
+
+from PIL.Image import Image
+from sqlalchemy.orm import Session
+
+from dev.api.stand_ins import OffsetClock
+from dev.sample_data.logins import TestLogin
+from sniffwell.core.clock import Clock
+from sniffwell.core.dependencies import Dependencies
+from sniffwell.media.files import write_image_files
+from sniffwell.media.images import encode_image
+from sniffwell.media.service import record_upload
+from sniffwell.pets.models import Pet
+from sniffwell.users.models import User
+
+
+@dataclass(frozen=True)
+class SampleMember:
+    user: User
+    pets: list[Pet]
+
+
+@dataclass
+class SampleContext:
+    """What the loading steps share. Steps flush; the loader commits."""
+
+    session: Session
+    dependencies: Dependencies
+    product_count: int
+    members_by_login: dict[TestLogin, SampleMember] = field(default_factory=dict)
+    # Everyone except the test logins. Each has at least one pet.
+    members: list[SampleMember] = field(default_factory=list)
+
+    def create_past_clock(self, age: timedelta) -> Clock:
+        """Return a clock that makes a service date its rows age ago."""
+        return OffsetClock(self.dependencies.clock.time_zone, -age)
+
+    def upload_picture(self, picture: Image, owner_id: int | None) -> str:
+        url = write_image_files(self.dependencies.media_storage, encode_image(picture))
+        record_upload(self.session, self.dependencies.clock, url, owner_id)
+        return url

@@ -1,0 +1,24 @@
+"""Loads deterministic sample data through the real services."""
+
+from sqlalchemy import select
+
+from dev.sample_data.context import SampleContext
+from dev.sample_data.members import load_members
+from sniffwell.core.dependencies import Dependencies
+from sniffwell.users.models import User
+
+DEFAULT_PRODUCT_COUNT = 4200
+LOADING_STEPS = [
+    load_members,
+]
+
+
+def load_sample_data_once(dependencies: Dependencies, product_count: int) -> None:
+    """Fill an empty database in one transaction, so that an interrupted load leaves it empty."""
+    with dependencies.database.create_session.begin() as session:
+        if session.scalar(select(User.id).limit(1)) is not None:
+            return
+        print("Loading sample data...", flush=True)
+        context = SampleContext(session, dependencies, product_count)
+        for load_step in LOADING_STEPS:
+            load_step(context)
