@@ -11,9 +11,9 @@ from sniffwell.ingredients.glossary import find_glossary_entry
 from sniffwell.ingredients.term_matching import NEUTRAL_TERM, TermMatch, match_terms
 
 # No phrase, negation or named source spans these: "(coconut, milk)" contains dairy.
-_CLAUSE_SEPARATOR_PATTERN = re.compile(r"[,;:.()\[\]{}/|+•·，；、（）]|(?<![-\r])\r?\n|\s[-–—]\s")
+_CLAUSE_SEPARATOR_PATTERN = re.compile(r"[,;:.()\[\]{}/|+•·，；、（）\t]|(?<![-\r])\r?\n|\s[-–—]\s")
 # One word followed by a list in brackets, such as "Lamb 70% (heart, liver)".
-_PARTS_LIST_PATTERN = re.compile(r"[\d\s%.,]*([^\W\d]+)[\d\s%.,]*\([^()]*\)[\d\s%.,]*")
+_PARTS_LIST_PATTERN = re.compile(r"[\d\s%.,]*[^\W\d]+[\d\s%.,]*\([^()]*\)[\d\s%.,]*")
 
 
 @dataclass(frozen=True, slots=True)
@@ -69,9 +69,12 @@ def _analyze_raw_material(raw_material: str) -> _RawMaterialAnalysis:
 
 def _find_parts_source(raw_material: str) -> SourceKind | None:
     """Return the kind of source that raw_material names before a bracketed list of its parts."""
-    parts_list = _PARTS_LIST_PATTERN.fullmatch(raw_material)
-    matches = match_terms(parts_list.group(1)) if parts_list else []
-    return matches[0].term.source if len(matches) == 1 else None
+    if not _PARTS_LIST_PATTERN.fullmatch(raw_material):
+        return None
+    terms = [match.term for match in match_terms(raw_material) if not match.is_number]
+    if terms and all(term.unless_source == terms[0].source for term in terms[1:]):
+        return terms[0].source
+    return None
 
 
 def _select_effective_terms(terms: list[Term], parts_source: SourceKind | None) -> list[Term]:
@@ -97,10 +100,6 @@ def _select_effective_terms(terms: list[Term], parts_source: SourceKind | None) 
 
 
 def _is_mostly_english_terms(matches: list[TermMatch]) -> bool:
-    phrases = [
-        match.phrase
-        for match in matches
-        if match.term.function is None and not match.phrase[0].isdigit()
-    ]
+    phrases = [match.phrase for match in matches if not (match.term.function or match.is_number)]
     english_word_count = sum(len(phrase) for phrase in phrases if phrase in ENGLISH_PHRASES)
-    return english_word_count > 0 and english_word_count * 2 >= sum(map(len, phrases))
+    return english_word_count * 2 > sum(map(len, phrases))

@@ -28,6 +28,8 @@ _HEADING_PATTERN = re.compile(
     r"(?: per kg|/kg)?\s*:\s*)+(?=\w)",
     re.IGNORECASE,
 )
+# The last raw material of a label is often followed by other sentences. "Vit." ends none.
+_TRAILING_SENTENCES_PATTERN = re.compile(r"(?<=[a-z]{4})\s*\.\s.*", re.IGNORECASE | re.DOTALL)
 _QUANTITY_PATTERN = re.compile(
     r"\d[\d.,]*\s*(?:%|(?:mg|mcg|[µμ]g|g|i\.?u|cfu)\b)\.?(?:\s*/\s*kg)?", re.IGNORECASE
 )
@@ -54,7 +56,7 @@ def find_glossary_entry(raw_material: str) -> GlossaryEntry | None:
 
     A part of a name never matches, since "chicken fat" is not explained by "Chicken".
     """
-    name = remove_bracketed_text(raw_material)
+    name = _TRAILING_SENTENCES_PATTERN.sub("", remove_bracketed_text(raw_material))
     if len(name) > _MAXIMUM_NAME_LENGTH:
         return None
     for pattern in (_HEADING_PATTERN, _QUANTITY_PATTERN, _PURPOSE_PATTERN):

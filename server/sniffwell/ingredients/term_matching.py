@@ -3,7 +3,13 @@
 from dataclasses import dataclass
 from functools import lru_cache
 
-from sniffwell.ingredients.allergen_terms import TERMS_BY_PHRASE, TERMS_BY_STEM, Phrase, Term
+from sniffwell.ingredients.allergen_terms import (
+    ENGLISH_PHRASES,
+    TERMS_BY_PHRASE,
+    TERMS_BY_STEM,
+    Phrase,
+    Term,
+)
 from sniffwell.ingredients.tokenization import KNOWN_WORDS, tokenize_clause
 
 NEUTRAL_TERM = Term()
@@ -17,6 +23,10 @@ _MISSPELLING_LENGTHS = range(6, 16)
 class TermMatch:
     phrase: Phrase
     term: Term
+
+    @property
+    def is_number(self) -> bool:
+        return self.phrase[0].isdigit()
 
 
 def match_terms(clause: str) -> list[TermMatch]:
@@ -40,7 +50,7 @@ def _match_longest_prefix(tokens: Phrase) -> TermMatch:
 
 @lru_cache(maxsize=32_768)
 def _match_misspelling(word: str) -> Term:
-    """Return a may_contain term if word resembles a stem ("chiken"), else NEUTRAL_TERM."""
+    """Return a may_contain term if word resembles an English stem, such as "chiken"."""
     if word in KNOWN_WORDS or len(word) not in _MISSPELLING_LENGTHS:
         return NEUTRAL_TERM
     for variant in _list_deletion_variants(word):
@@ -57,6 +67,6 @@ def _list_deletion_variants(word: str) -> list[str]:
 _TERMS_BY_DELETION_VARIANT = {
     variant: term
     for stem, term in TERMS_BY_STEM.items()
-    if len(stem) in _MISSPELLING_LENGTHS and (term.contains or term.may_contain)
+    if len(stem) in _MISSPELLING_LENGTHS and (stem,) in ENGLISH_PHRASES
     for variant in _list_deletion_variants(stem)
 }
