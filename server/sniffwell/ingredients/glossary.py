@@ -62,10 +62,9 @@ def find_glossary_entry(raw_material: str) -> GlossaryEntry | None:
     for pattern in (_HEADING_PATTERN, _QUANTITY_PATTERN, _PURPOSE_PATTERN):
         name = pattern.sub(" ", name)
     words = split_words(name)
+    base_words = _DESCRIPTOR_PATTERN.sub("", " ".join(words)).split()
     # The full name has priority: "dehydrated chicken" is a meal, not fresh chicken.
-    return _ENTRIES_BY_KEY.get(_build_key(words)) or _ENTRIES_BY_KEY.get(
-        _build_key(word for word in words if word not in _DESCRIPTORS)
-    )
+    return _ENTRIES_BY_KEY.get(_build_key(words)) or _ENTRIES_BY_KEY.get(_build_key(base_words))
 
 
 def _build_key(words: Iterable[str]) -> str:
@@ -105,6 +104,11 @@ _DESCRIPTORS = frozenset(
     for table in read_tables(DATA_DIRECTORY / "descriptors.toml", PhraseTable).values()
     for phrase in table.expand_phrases()
 )
+_DESCRIPTOR_PATTERN = re.compile(
+    rf"^and\b|\b(?:{'|'.join(sorted(_DESCRIPTORS, key=len, reverse=True))})\b"
+)
 _PHRASE_ENTRIES = _read_phrase_entries()
 _ENTRIES_BY_KEY = _index_entries(_PHRASE_ENTRIES)
-GLOSSARY_WORDS = _DESCRIPTORS.union(*(words for words, _ in _PHRASE_ENTRIES))
+GLOSSARY_WORDS = frozenset(" ".join(_DESCRIPTORS).split()).union(
+    *(words for words, _ in _PHRASE_ENTRIES)
+)

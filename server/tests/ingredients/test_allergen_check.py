@@ -59,7 +59,7 @@ def test_named_source_flags_only_its_group(raw_materials, expected_allergen):
         "chickpeas, chick peas, chicory, chickweed",
         "beet pulp, beefsteak tomato, zinc oxide, antioxidants",
         "milk thistle, coconut milk, peanut butter, shea butter, butternut squash",
-        "lactic acid, calcium lactate, Lactobacillus, cream of tartar",
+        "lactic acid, calcium lactate, Lactobacillus, Bifidobacterium animalis, cream of tartar",
         "buckwheat flour, eggplant, veggies, sunflower lecithin, acorn squash, peppercorns",
         "lamb's lettuce, chamomile, pigment, pigeon, licorice, peanuts, pears, pearl barley",
         "goat, sodium benzoate, turkey tail mushroom, duckweed, crab apple, oyster mushrooms",

@@ -15,6 +15,7 @@ def test_entry_has_name_role_and_explanation():
     ("raw_material", "expected_name"),
     [
         ("Fresh Deboned Chicken", "Chicken"),
+        ("and cage-free eggs", "Egg"),
         ("salmon oil 1,2%", "Fish oil"),
         ("26% lamb (heart, liver).", "Lamb"),
         ("vitamin D3 3,300 I.U./kg.", "Vitamin D"),
@@ -65,7 +66,15 @@ def test_role_depends_on_whole_name(raw_material, expected_role):
 
 
 @pytest.mark.parametrize(
-    "raw_material", ["chicken of the woods", "water chestnut", "apple seeds", "vitamin B17"]
+    "raw_material",
+    [
+        "chicken of the woods",
+        "water chestnut",
+        "apple seeds",
+        "vitamin B17",
+        "sugar free",
+        "chicken and liver",
+    ],
 )
 def test_partial_name_has_no_entry(raw_material):
     assert find_glossary_entry(raw_material) is None
