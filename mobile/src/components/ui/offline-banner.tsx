@@ -1,0 +1,37 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+
+import { createStyles } from '@/hooks/create-styles';
+import { useIsOnline } from '@/hooks/use-is-online';
+
+import { Icon } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+
+export function OfflineBanner() {
+  const { t } = useTranslation('ui');
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  if (isOnline) return null;
+  return (
+    <Row
+      accessible
+      role="alert"
+      gap="sm"
+      justify="center"
+      paddingHorizontal="lg"
+      paddingVertical="sm"
+      style={styles.banner}
+    >
+      <Icon icon={WifiOff} size={16} color="textInverse" />
+      <Text variant="hint" weight="semibold" color="textInverse" style={styles.message}>
+        {t('offline.banner')}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  banner: { backgroundColor: colors.backgroundInverse },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,84 @@
+import { useRef } from 'react';
+import {
+  type FieldPath,
+  type FieldValues,
+  get,
+  type UseFormReturn,
+  useFormState,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/hooks/use-is-online';
+import { getErrorFieldNames, getErrorMessage } from '@/lib/api/errors';
+
+import { Button } from './button';
+import { Column } from './layout';
+import { Text } from './text';
+
+export interface SubmitButtonProps<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel: string;
+  /** A rejection is shown at the field that the server names, or else above the button. */
+  onSubmit: (values: Output) => Promise<unknown>;
+  isSubmitDisabled?: boolean;
+  isDestructive?: boolean;
+}
+
+/** Validates and submits a form once per tap, and is disabled while offline. */
+export function SubmitButton<Values extends FieldValues, Output>({
+  form,
+  submitLabel,
+  onSubmit,
+  isSubmitDisabled,
+  isDestructive,
+}: SubmitButtonProps<Values, Output>) {
+  const { t } = useTranslation('ui');
+  const isOnline = useIsOnline();
+  const { isSubmitting, errors } = useFormState({ control: form.control });
+  const errorMessage = errors.root?.message;
+  // A second tap can arrive before the render that `isSubmitting` causes.
+  const isInFlight = useRef(false);
+
+  async function submitForm(): Promise<void> {
+    if (isInFlight.current) return;
+    isInFlight.current = true;
+    try {
+      await form.handleSubmit((values) => onSubmit(values))();
+    } catch (error) {
+      showSubmitError(form, error);
+    }
+    isInFlight.current = false;
+  }
+
+  return (
+    <Column gap="sm">
+      {errorMessage ? (
+        <Text role="alert" aria-live="polite" variant="hint" color="danger" align="center">
+          {errorMessage}
+        </Text>
+      ) : null}
+      {!isOnline && (
+        <Text variant="hint" color="textSecondary" align="center">
+          {t('offline.submit')}
+        </Text>
+      )}
+      <Button
+        label={submitLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isSubmitting}
+        isDisabled={!isOnline || isSubmitDisabled}
+        onPress={submitForm}
+      />
+    </Column>
+  );
+}
+
+function showSubmitError<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  error: unknown,
+): void {
+  const fieldName = getErrorFieldNames(error).find(
+    (name): name is FieldPath<Values> => typeof get(form.getValues(), name) === 'string',
+  );
+  form.setError(fieldName ?? 'root', { message: getErrorMessage(error) }, { shouldFocus: true });
+}
