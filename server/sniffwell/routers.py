@@ -7,6 +7,7 @@ from sniffwell.media.router import router as media_router
 from sniffwell.notifications.router import router as notifications_router
 from sniffwell.pets.router import router as pets_router
 from sniffwell.points.router import router as points_router
+from sniffwell.products.router import router as products_router
 
 ROUTERS = [
     account_router,
@@ -16,4 +17,5 @@ ROUTERS = [
     notifications_router,
     pets_router,
     points_router,
+    products_router,
 ]

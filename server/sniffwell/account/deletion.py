@@ -10,6 +10,7 @@ from sniffwell.media.service import expire_user_uploads
 from sniffwell.notifications.service import delete_notifications
 from sniffwell.pets.service import delete_pets
 from sniffwell.points.ledger import void_points
+from sniffwell.products.saved_products import delete_saved_products
 from sniffwell.users.service import anonymize_user, lock_user
 
 
@@ -19,6 +20,7 @@ def delete_account(
     """Erase the member's personal data. delete_content also deletes reviews, posts and comments."""
     user = lock_user(session, user_id)
     delete_pets(session, user.id)
+    delete_saved_products(session, user.id)
     delete_notifications(session, user.id)
     delete_idempotency_records(session, user.id)
     void_points(session, clock, user)

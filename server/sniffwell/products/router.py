@@ -1,0 +1,99 @@
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from sniffwell.auth.dependencies import CurrentModerator, CurrentUser
+from sniffwell.core.dependencies import AppClock, RequestSession
+from sniffwell.core.pagination import CursorPage, CursorParameter
+from sniffwell.core.schemas import Id
+from sniffwell.idempotency.dependencies import ResponseRecorder
+from sniffwell.products import editing, saved_products, service
+from sniffwell.products.fields import ProductFields, ProductUpdate
+from sniffwell.products.nutrition_details import build_daily_portion
+from sniffwell.products.responses import build_product_detail
+from sniffwell.products.schemas import (
+    DailyPortion,
+    PortionParameters,
+    ProductDetail,
+    ProductPage,
+    ProductSearch,
+    ProductSummary,
+    SavedProductStatus,
+)
+from sniffwell.products.search.service import search_products
+
+router = APIRouter(tags=["products"])
+
+
+@router.get("/products")
+def list_products(
+    search: Annotated[ProductSearch, Query()], session: RequestSession
+) -> ProductPage:
+    return search_products(session, search)
+
+
+@router.get("/products/{id}")
+def get_product(id: Id, session: RequestSession) -> ProductDetail:
+    return build_product_detail(service.get_product(session, id))
+
+
+@router.get("/products/{id}/portion")
+def get_daily_portion(
+    id: Id, pet: Annotated[PortionParameters, Query()], session: RequestSession, clock: AppClock
+) -> DailyPortion:
+    return build_daily_portion(service.get_product(session, id), pet, clock.get_today())
+
+
+@router.get("/saved-products")
+def list_saved_products(
+    user: CurrentUser, session: RequestSession, cursor: CursorParameter = None
+) -> CursorPage[ProductSummary]:
+    return saved_products.list_saved_products(session, user.id, cursor)
+
+
+@router.get("/saved-products/{id}")
+def get_saved_product_status(
+    id: Id, user: CurrentUser, session: RequestSession
+) -> SavedProductStatus:
+    return SavedProductStatus(saved=saved_products.is_product_saved(session, user.id, id))
+
+
+@router.put("/saved-products/{id}", status_code=HTTPStatus.NO_CONTENT)
+def save_product(id: Id, user: CurrentUser, session: RequestSession) -> None:
+    saved_products.save_product(session, user.id, id)
+    session.commit()
+
+
+@router.delete("/saved-products/{id}", status_code=HTTPStatus.NO_CONTENT)
+def unsave_product(id: Id, user: CurrentUser, session: RequestSession) -> None:
+    saved_products.unsave_product(session, user.id, id)
+    session.commit()
+
+
+@router.post("/moderator/products", status_code=HTTPStatus.CREATED)
+def create_product(
+    body: ProductFields,
+    moderator: CurrentModerator,
+    session: RequestSession,
+    clock: AppClock,
+    record_response: ResponseRecorder,
+) -> ProductDetail:
+    product = editing.create_staff_product(session, clock, moderator.id, body)
+    response = build_product_detail(product)
+    record_response(response)
+    session.commit()
+    return response
+
+
+@router.put("/moderator/products/{id}")
+def update_product(
+    id: Id,
+    body: ProductUpdate,
+    moderator: CurrentModerator,
+    session: RequestSession,
+    clock: AppClock,
+) -> ProductDetail:
+    product = editing.update_staff_product(session, clock, moderator.id, id, body)
+    session.commit()
+    return build_product_detail(product)
