@@ -6,13 +6,17 @@ from pathlib import Path
 import typer
 
 from sniffwell.application import define_api
+from sniffwell.catalogue_import.command import import_products
 from sniffwell.core.commands import exit_with_error, open_database
 from sniffwell.database_setup import migrate_database
+from sniffwell.products.command import refresh_allergens
 from sniffwell.users.service import find_user_by_email, grant_moderator_role
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.command()(import_products)
+cli.command()(refresh_allergens)
 
 
 @cli.command("migrate")

@@ -14,8 +14,6 @@ from sniffwell.nutrition.analysis import (
     round_half_up,
 )
 
-PROFILE_NUTRIENTS = (Nutrient.PROTEIN, Nutrient.FAT, Nutrient.CALCIUM, Nutrient.PHOSPHORUS)
-
 
 class LifeStage(StrEnum):
     GROWTH = "growth"

@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from sniffwell.nutrition.analysis import Analysis, Nutrient
+from sniffwell.nutrition.analysis import Analysis, Nutrient, round_half_up
 
 ASSUMED_ASH_FRACTION_OF_DRY_MATTER = Decimal("0.08")
 
@@ -52,4 +52,4 @@ def calculate_grams_per_100_kcal(
 ) -> Decimal | None:
     if as_fed_percent is None or kcal_per_kg is None:
         return None
-    return as_fed_percent * GRAMS_PER_KG_PER_PERCENT * 100 / kcal_per_kg
+    return round_half_up(as_fed_percent * GRAMS_PER_KG_PER_PERCENT * 100 / kcal_per_kg, 2)

@@ -1,0 +1,115 @@
+"""Location of the product table in a CSV, TSV or XLSX file, within the import limits."""
+
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass
+from functools import partial
+from itertools import islice
+from pathlib import Path
+from xml.etree.ElementTree import ParseError
+from zipfile import BadZipFile, ZipFile, is_zipfile
+
+import charset_normalizer
+
+from sniffwell.catalogue_import.errors import ImportFileError
+from sniffwell.catalogue_import.headers import Header, is_header_row, parse_header
+from sniffwell.catalogue_import.row_readers import (
+    SourceRow,
+    list_worksheet_names,
+    read_delimited_rows,
+    read_worksheet_rows,
+)
+
+MAX_FILE_BYTES = 100 * 1024 * 1024
+MAX_UNCOMPRESSED_BYTES = 5 * MAX_FILE_BYTES
+MAX_ROW_COUNT = 200_000
+HEADER_SEARCH_ROW_COUNT = 50
+
+DELIMITERS = ",;\t|"
+# Detection among all known encodings mistakes Western European text for rarer code pages.
+DETECTED_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_32", "cp1252", "cp949", "cp932"]
+
+RowReader = Callable[[], Iterator[SourceRow]]
+
+
+@dataclass(frozen=True)
+class Table:
+    description: str
+    is_workbook: bool
+    header: Header
+    row_count: int
+    read_rows: RowReader
+
+
+def open_table(path: Path, encoding: str | None = None) -> Table:
+    """Find the header and read the file once, so that a file error precedes any write."""
+    _check_limit("file_bytes", path.stat().st_size, MAX_FILE_BYTES)
+    is_workbook = is_zipfile(path)
+    try:
+        readers = _list_worksheets(path) if is_workbook else _list_dialects(path, encoding)
+        description, header_row = _find_header_row(readers)
+        read_rows = partial(_read_data_rows, readers[description], header_row)
+        row_count = sum(1 for _ in islice(read_rows(), MAX_ROW_COUNT + 1))
+    except (BadZipFile, LookupError, OSError, ParseError, UnicodeError) as error:
+        raise ImportFileError(f"cannot read {path.name} as CSV, TSV or XLSX: {error}") from error
+    _check_limit("row_count", row_count, MAX_ROW_COUNT)
+    return Table(description, is_workbook, parse_header(header_row.cells), row_count, read_rows)
+
+
+def _check_limit(name: str, value: int, limit: int) -> None:
+    if value > limit:
+        raise ImportFileError(f"{name} exceeds the limit of {limit:,}; split the file")
+
+
+def _list_worksheets(path: Path) -> dict[str, RowReader]:
+    with ZipFile(path) as archive:
+        uncompressed_bytes = sum(member.file_size for member in archive.infolist())
+    _check_limit("uncompressed_bytes", uncompressed_bytes, MAX_UNCOMPRESSED_BYTES)
+    return {
+        f"worksheet {name!r}": partial(read_worksheet_rows, path, name)
+        for name in list_worksheet_names(path)
+    }
+
+
+def _list_dialects(path: Path, encoding: str | None) -> dict[str, RowReader]:
+    encoding = encoding or _detect_encoding(path)
+    return {
+        f"{encoding} text delimited by {delimiter!r}": partial(
+            read_delimited_rows, path, encoding, delimiter
+        )
+        for delimiter in DELIMITERS
+    }
+
+
+def _detect_encoding(path: Path) -> str:
+    match = charset_normalizer.from_path(path, cp_isolation=DETECTED_ENCODINGS).best()
+    if match is None:
+        raise ImportFileError(
+            f"cannot detect the encoding of {path.name}; pass --encoding, or save it as XLSX"
+        )
+    return match.encoding
+
+
+def _find_header_row(readers: dict[str, RowReader]) -> tuple[str, SourceRow]:
+    """Return the key of the only reader that yields a header row, and that row."""
+    header_rows: dict[str, SourceRow] = {}
+    for description, read_rows in readers.items():
+        for row in islice(read_rows(), HEADER_SEARCH_ROW_COUNT):
+            if is_header_row(row.cells):
+                header_rows[description] = row
+                break
+    if not header_rows:
+        raise ImportFileError(
+            f"no header in the first {HEADER_SEARCH_ROW_COUNT} rows; "
+            "expected a 'name' column and a 'brand' or 'barcode' column"
+        )
+    if len(header_rows) > 1:
+        raise ImportFileError(
+            f"found product tables in {' and '.join(header_rows)}; save each in its own file"
+        )
+    return header_rows.popitem()
+
+
+def _read_data_rows(read_rows: RowReader, header_row: SourceRow) -> Iterator[SourceRow]:
+    for row in islice(read_rows(), header_row.number, None):
+        if row.syntax_error or (any(row.cells) and row.cells != header_row.cells):
+            yield row
