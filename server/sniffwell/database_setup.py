@@ -6,6 +6,7 @@ from alembic import command
 from alembic.config import Config
 
 from sniffwell.core.database import Database
+from sniffwell.dictionary.reference_entries import load_dictionary_entries, read_reference_entries
 from sniffwell.pets.breeds import load_breeds
 
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
@@ -21,3 +22,4 @@ def migrate_database(database: Database) -> None:
 def load_reference_data(database: Database) -> None:
     with database.create_session.begin() as session:
         load_breeds(session)
+        load_dictionary_entries(session, read_reference_entries())

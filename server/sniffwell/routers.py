@@ -3,6 +3,7 @@
 from sniffwell.account.router import router as account_router
 from sniffwell.auth.router import router as auth_router
 from sniffwell.core.health import router as health_router
+from sniffwell.dictionary.router import router as dictionary_router
 from sniffwell.media.router import router as media_router
 from sniffwell.notifications.router import router as notifications_router
 from sniffwell.pets.router import router as pets_router
@@ -12,6 +13,7 @@ from sniffwell.products.router import router as products_router
 ROUTERS = [
     account_router,
     auth_router,
+    dictionary_router,
     health_router,
     media_router,
     notifications_router,

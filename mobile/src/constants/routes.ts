@@ -52,6 +52,8 @@ export type FullScreenParamList = {
   Product: { productId: string };
   ReviewForm: { productId: string };
 
+  DictionaryEntryForm: { entryId: string } | undefined;
+
   Post: { postId: string };
   PostForm: { postId?: string } | undefined;
   Report: { targetType: 'review' | 'post' | 'comment'; targetId: string };
