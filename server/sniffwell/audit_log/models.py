@@ -26,6 +26,7 @@ class AuditAction(StrEnum):
     REPORT_UPHELD = "reportUpheld"
     TRIAL_DUE_DATE_EXTENDED = "trialDueDateExtended"
     TRIAL_EVENT_CREATED = "trialEventCreated"
+    TRIAL_EVENT_DELETED = "trialEventDeleted"
     TRIAL_EVENT_PUBLISHED = "trialEventPublished"
     TRIAL_EVENT_UPDATED = "trialEventUpdated"
     TRIAL_WINNERS_DRAWN = "trialWinnersDrawn"
