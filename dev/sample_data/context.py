@@ -9,9 +9,10 @@ from dev.sample_data.logins import TestLogin
 from sniffwell.core.clock import Clock
 from sniffwell.core.dependencies import Dependencies
 from sniffwell.media.files import write_image_files
-from sniffwell.media.images import encode_image
+from sniffwell.media.images import EncodedImage, encode_image
 from sniffwell.media.service import record_upload
 from sniffwell.pets.models import Pet
+from sniffwell.products.models import Product
 from sniffwell.users.models import User
 
 
@@ -31,12 +32,17 @@ class SampleContext:
     members_by_login: dict[TestLogin, SampleMember] = field(default_factory=dict)
     # Everyone except the test logins. Each has at least one pet.
     members: list[SampleMember] = field(default_factory=list)
+    # In id order, starting with the featured products.
+    products: list[Product] = field(default_factory=list)
 
     def create_past_clock(self, age: timedelta) -> Clock:
         """Return a clock that makes a service date its rows age ago."""
         return OffsetClock(self.dependencies.clock.time_zone, -age)
 
     def upload_picture(self, picture: Image, owner_id: int | None) -> str:
-        url = write_image_files(self.dependencies.media_storage, encode_image(picture))
+        return self.upload_encoded_image(encode_image(picture), owner_id)
+
+    def upload_encoded_image(self, image: EncodedImage, owner_id: int | None) -> str:
+        url = write_image_files(self.dependencies.media_storage, image)
         record_upload(self.session, self.dependencies.clock, url, owner_id)
         return url

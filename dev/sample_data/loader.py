@@ -4,12 +4,14 @@ from sqlalchemy import select
 
 from dev.sample_data.context import SampleContext
 from dev.sample_data.members import load_members
+from dev.sample_data.products.loading import load_products
 from sniffwell.core.dependencies import Dependencies
 from sniffwell.users.models import User
 
 DEFAULT_PRODUCT_COUNT = 4200
 LOADING_STEPS = [
     load_members,
+    load_products,
 ]
 
 
