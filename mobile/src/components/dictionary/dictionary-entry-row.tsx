@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { TouchableRow } from '@/components/ui/touchable-row';
+import { GUTTER, SPACING } from '@/constants/spacing';
+import type { DictionaryEntryDetail } from '@/lib/api/generated/types.gen';
+import { isDangerous } from '@/lib/dictionary/verdicts';
+
+import { FoodIllustration } from './food-illustration';
+import { VerdictBadges } from './verdict-badges';
+
+interface DictionaryEntryRowProps {
+  entry: DictionaryEntryDetail;
+  matchedAlias?: string;
+  /** Hides verdicts other than dangerous, so that a suggestion cannot be read as "safe". */
+  isSuggestion?: boolean;
+  destination?: 'DictionaryEntry' | 'DictionaryEntryForm';
+}
+
+export function DictionaryEntryRow({
+  entry,
+  matchedAlias,
+  isSuggestion,
+  destination = 'DictionaryEntry',
+}: DictionaryEntryRowProps) {
+  const { t } = useTranslation('dictionary');
+  const navigation = useNavigation();
+  return (
+    <TouchableRow
+      onPress={() => navigation.navigate(destination, { entryId: entry.id })}
+      style={styles.row}
+    >
+      <FoodIllustration illustrationKey={entry.illustration} size={48} />
+      <Column fill gap="xs">
+        <Row wrap align="baseline" style={styles.title}>
+          <Text variant="row" style={styles.titlePart}>
+            {entry.name}
+          </Text>
+          <Text variant="hint" color="textTertiary" style={styles.titlePart}>
+            {entry.summary}
+          </Text>
+        </Row>
+        {matchedAlias ? (
+          <Text variant="hint" color="textSecondary">
+            {t('search.includesAlias', { alias: matchedAlias })}
+          </Text>
+        ) : null}
+        {(!isSuggestion || isDangerous(entry)) && <VerdictBadges verdicts={entry} />}
+      </Column>
+      <Icon icon={ChevronRight} size={18} color="textTertiary" />
+    </TouchableRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: GUTTER, paddingRight: SPACING.md, paddingVertical: SPACING.md },
+  title: { columnGap: SPACING.sm },
+  titlePart: { flexShrink: 1 },
+});

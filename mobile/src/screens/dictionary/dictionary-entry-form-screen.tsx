@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { EntryForm } from '@/components/dictionary/entry-form';
+import { EntrySkeleton } from '@/components/dictionary/entry-skeleton';
+import { MissingEntryState } from '@/components/dictionary/missing-entry-state';
+import { StackHeader } from '@/components/ui/header';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen } from '@/components/ui/screen';
+import type { ScreenProps } from '@/constants/routes';
+import { useDictionaryEntry } from '@/lib/dictionary/use-dictionary';
+
+export function DictionaryEntryFormScreen({ route }: ScreenProps<'DictionaryEntryForm'>) {
+  const { t } = useTranslation('dictionary');
+  const entryId = route.params?.entryId;
+  const entryQuery = useDictionaryEntry(entryId);
+  return (
+    <Screen
+      header={
+        <StackHeader leading="close" title={t(entryId ? 'form.editTitle' : 'moderator.add')} />
+      }
+    >
+      {entryId ? (
+        <QueryContent query={entryQuery} skeleton={<EntrySkeleton />}>
+          {(entry) =>
+            entry ? <EntryForm key={entry.id} latestEntry={entry} /> : <MissingEntryState />
+          }
+        </QueryContent>
+      ) : (
+        <EntryForm />
+      )}
+    </Screen>
+  );
+}
