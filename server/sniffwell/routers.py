@@ -9,6 +9,8 @@ from sniffwell.notifications.router import router as notifications_router
 from sniffwell.pets.router import router as pets_router
 from sniffwell.points.router import router as points_router
 from sniffwell.products.router import router as products_router
+from sniffwell.recommendations.router import router as recommendations_router
+from sniffwell.reviews.router import router as reviews_router
 
 ROUTERS = [
     account_router,
@@ -20,4 +22,6 @@ ROUTERS = [
     pets_router,
     points_router,
     products_router,
+    recommendations_router,
+    reviews_router,
 ]

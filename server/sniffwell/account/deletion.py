@@ -11,6 +11,7 @@ from sniffwell.notifications.service import delete_notifications
 from sniffwell.pets.service import delete_pets
 from sniffwell.points.ledger import void_points
 from sniffwell.products.saved_products import delete_saved_products
+from sniffwell.reviews.account_deletion import clear_review_photos, delete_reviews
 from sniffwell.users.service import anonymize_user, lock_user
 
 
@@ -19,6 +20,9 @@ def delete_account(
 ) -> None:
     """Erase the member's personal data. delete_content also deletes reviews, posts and comments."""
     user = lock_user(session, user_id)
+    if delete_content:
+        delete_reviews(session, user.id)
+    clear_review_photos(session, user.id)
     delete_pets(session, user.id)
     delete_saved_products(session, user.id)
     delete_notifications(session, user.id)
