@@ -2,6 +2,7 @@
 
 from sniffwell.account.router import router as account_router
 from sniffwell.auth.router import router as auth_router
+from sniffwell.community.router import router as community_router
 from sniffwell.core.health import router as health_router
 from sniffwell.dictionary.router import router as dictionary_router
 from sniffwell.media.router import router as media_router
@@ -15,6 +16,7 @@ from sniffwell.reviews.router import router as reviews_router
 ROUTERS = [
     account_router,
     auth_router,
+    community_router,
     dictionary_router,
     health_router,
     media_router,

@@ -3,6 +3,7 @@
 from sqlalchemy.orm import Session
 
 from sniffwell.auth.service import revoke_credentials
+from sniffwell.community.account_deletion import erase_community_data
 from sniffwell.core.clock import Clock
 from sniffwell.core.settings import ApiSettings
 from sniffwell.idempotency.service import delete_idempotency_records
@@ -23,6 +24,7 @@ def delete_account(
     if delete_content:
         delete_reviews(session, user.id)
     clear_review_photos(session, user.id)
+    erase_community_data(session, clock, user.id, delete_content=delete_content)
     delete_pets(session, user.id)
     delete_saved_products(session, user.id)
     delete_notifications(session, user.id)

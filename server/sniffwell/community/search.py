@@ -1,0 +1,61 @@
+"""Post search: every word of the query must start a word of the title or body."""
+
+import re
+
+from sqlalchemy import ColumnElement, Select, and_, delete, false, insert, select
+from sqlalchemy.orm import Session
+
+from sniffwell.community.models import MAX_TERM_LENGTH, Post, PostTerm
+from sniffwell.core.text import fold_text
+
+# This many terms of MAX_TERM_LENGTH four-byte characters fit in a TEXT column.
+MAX_TERMS_PER_POST = 1000
+# Above this many matches, a scan from the newest post fills a page sooner than the index does.
+MAX_SELECTIVE_MATCH_COUNT = 4000
+# Bounds the statements of one search. Further terms still filter the result.
+MAX_COUNTED_TERM_COUNT = 4
+
+_WORD_PATTERN = re.compile(r"[^\W_]+")
+
+
+def index_post(session: Session, post: Post) -> None:
+    unindex_post(session, post)
+    terms = _extract_terms(f"{post.title} {post.body}")[:MAX_TERMS_PER_POST]
+    post.search_text = "".join(f" {term}" for term in terms)
+    if terms:
+        session.execute(insert(PostTerm), [{"term": term, "post_id": post.id} for term in terms])
+
+
+def unindex_post(session: Session, post: Post) -> None:
+    if terms := post.search_text.split():
+        session.execute(
+            delete(PostTerm).where(PostTerm.term.in_(terms), PostTerm.post_id == post.id)
+        )
+
+
+def build_search_condition(session: Session, query: str) -> ColumnElement[bool]:
+    """Return a WHERE condition on Post, narrowed by the inverted index if a term is selective."""
+    terms = _extract_terms(query)
+    if not terms:
+        return false()
+    conditions = [Post.search_text.like(f"% {term}%") for term in terms]
+    longest_terms = sorted(terms, key=len, reverse=True)[:MAX_COUNTED_TERM_COUNT]
+    for term in longest_terms:
+        if _is_selective_term(session, term):
+            return and_(Post.id.in_(_select_post_ids(term)), *conditions)
+    return and_(*conditions)
+
+
+def _extract_terms(text: str) -> list[str]:
+    """Return the distinct folded words. They are alphanumeric, so LIKE needs no escaping."""
+    words = _WORD_PATTERN.findall(fold_text(text))
+    return list(dict.fromkeys(word[:MAX_TERM_LENGTH] for word in words))
+
+
+def _select_post_ids(term: str) -> Select[int]:
+    return select(PostTerm.post_id).where(PostTerm.term.like(f"{term}%"))
+
+
+def _is_selective_term(session: Session, term: str) -> bool:
+    excess_match = _select_post_ids(term).offset(MAX_SELECTIVE_MATCH_COUNT).limit(1)
+    return session.scalar(excess_match) is None

@@ -1,0 +1,96 @@
+import pytest
+
+from sniffwell.community import feeds
+from tests.support.community import create_comment, create_post, like_post, list_post_titles
+from tests.support.database import record_statements
+from tests.support.members import create_member
+from tests.support.responses import get_body, get_error
+
+
+def create_numbered_posts(member, post_count):
+    return [create_post(member, title=str(index)) for index in range(post_count)]
+
+
+def get_next_cursor(client, sort):
+    return get_body(client.get("/posts", params={"sort": sort}))["nextCursor"]
+
+
+def test_latest_lists_newest_first(client, member):
+    create_numbered_posts(member, 3)
+
+    assert list_post_titles(client) == ["2", "1", "0"]
+
+
+@pytest.mark.parametrize("sort", ["latest", "popular"])
+def test_board_filters_posts(client, member, sort):
+    create_post(member, board="tips", title="Tip")
+    create_post(member, board="worries", title="Worry")
+
+    assert list_post_titles(client, board="tips", sort=sort) == ["Tip"]
+
+
+def test_popular_orders_by_likes_then_comments(client, member):
+    posts = create_numbered_posts(member, 3)
+    like_post(member, posts[0])
+    create_comment(member, posts[1])
+
+    assert list_post_titles(client, sort="popular") == ["0", "1", "2"]
+
+
+def test_popular_ranks_only_newest_posts(client, member, monkeypatch):
+    monkeypatch.setattr(feeds, "POPULAR_CANDIDATE_COUNT", 2)
+    like_post(member, create_numbered_posts(member, 3)[0])
+
+    assert list_post_titles(client, sort="popular") == ["2", "1"]
+
+
+def test_new_post_does_not_shift_next_page(client, member):
+    create_numbered_posts(member, 22)
+    cursor = get_next_cursor(client, "latest")
+
+    create_post(member)
+
+    assert list_post_titles(client, cursor=cursor) == ["1", "0"]
+
+
+def test_changed_likes_do_not_shift_next_popular_page(client, member):
+    posts = create_numbered_posts(member, 22)
+    like_post(member, posts[0])
+    cursor = get_next_cursor(client, "popular")
+
+    member.delete(f"/posts/{posts[0]['id']}/like")
+    like_post(member, posts[1])
+
+    assert list_post_titles(client, sort="popular", cursor=cursor) == ["2", "1"]
+
+
+@pytest.mark.parametrize("cursor", ["abc", "1--2", "9" * 30])
+def test_malformed_popular_cursor_is_refused(client, cursor):
+    response = client.get("/posts", params={"sort": "popular", "cursor": cursor})
+
+    assert get_error(response) == (422, "VALIDATION_FAILED")
+
+
+def test_my_posts_omits_other_authors(member, other_member):
+    create_post(member, title="Mine")
+    create_post(other_member)
+
+    assert [post["title"] for post in get_body(member.get("/me/posts"))["items"]] == ["Mine"]
+
+
+@pytest.mark.parametrize(
+    "path", ["/posts", "/posts?sort=popular", "/posts?query=walk", "/posts/{id}/comments"]
+)
+def test_statement_count_is_independent_of_page_size(client, database, member, path):
+    post = create_post(member)
+    create_comment(member, post)
+    with record_statements(database) as single_row_statements:
+        get_body(client.get(path.format(id=post["id"])))
+    for author in [create_member(client) for _ in range(3)]:
+        create_post(author)
+        create_comment(author, post)
+
+    with record_statements(database) as statements:
+        get_body(client.get(path.format(id=post["id"])))
+
+    assert len(statements) == len(single_row_statements)
