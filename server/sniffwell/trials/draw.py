@@ -1,0 +1,90 @@
+"""The single draw of an event's winners."""
+
+from secrets import SystemRandom
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session, joinedload
+
+from sniffwell.audit_log.models import AuditAction
+from sniffwell.core.clock import Clock
+from sniffwell.core.database import lock_row
+from sniffwell.core.error_codes import ErrorCode
+from sniffwell.core.errors import ApiError
+from sniffwell.trials.audit import record_event_action
+from sniffwell.trials.eligibility import find_member_ineligibility_reason, list_barred_user_ids
+from sniffwell.trials.errors import TrialStatusError
+from sniffwell.trials.models import TrialApplication, TrialEvent
+from sniffwell.trials.review_obligations import schedule_review_notifications
+from sniffwell.trials.statuses import has_deadline_passed
+from sniffwell.users.service import lock_users
+
+
+def draw_as_moderator(
+    session: Session, clock: Clock, moderator_id: int, event_id: int
+) -> TrialEvent:
+    users = lock_users(session, [moderator_id, *_list_applicant_ids(session, event_id)])
+    event = lock_row(session, TrialEvent, event_id)
+    if event.drawn_at is not None:
+        raise ApiError(ErrorCode.ALREADY_DECIDED, f"event_id={event.id} is drawn already")
+    if not (event.is_published and has_deadline_passed(clock, event)):
+        raise TrialStatusError(f"event_id={event.id} is a draft or not past apply_until")
+    _draw_winners(session, clock, event)
+    record_event_action(
+        session,
+        clock,
+        users[moderator_id],
+        AuditAction.TRIAL_WINNERS_DRAWN,
+        event,
+        before={},
+        after={"applicantCount": event.applicant_count, "winnerCount": event.winner_count},
+    )
+    return event
+
+
+def draw_unless_drawn(session: Session, clock: Clock, event_id: int) -> None:
+    lock_users(session, _list_applicant_ids(session, event_id))
+    event = lock_row(session, TrialEvent, event_id)
+    if event.drawn_at is None:
+        _draw_winners(session, clock, event)
+
+
+def record_draw(
+    clock: Clock,
+    event: TrialEvent,
+    applications: list[TrialApplication],
+    winners: list[TrialApplication],
+) -> None:
+    """Store the result, and plan its announcement to every applicant."""
+    event.drawn_at = clock.get_now()
+    event.winner_count = len(winners)
+    for application in applications:
+        application.notify_result_at = event.announce_at
+    for winner in winners:
+        winner.review_due_at = event.review_due_at
+        winner.send_email_at = event.announce_at
+        schedule_review_notifications(winner)
+
+
+def _list_applicant_ids(session: Session, event_id: int) -> list[int]:
+    return list(session.scalars(select(TrialApplication.user_id).filter_by(event_id=event_id)))
+
+
+def _draw_winners(session: Session, clock: Clock, event: TrialEvent) -> None:
+    # Read under the event lock, to include an application that committed at the last instant.
+    statement = (
+        select(TrialApplication)
+        .where(TrialApplication.event_id == event.id)
+        .options(joinedload(TrialApplication.user), joinedload(TrialApplication.pet))
+    )
+    applications = list(session.scalars(statement))
+    user_ids = [application.user_id for application in applications]
+    barred_user_ids = list_barred_user_ids(session, clock, event, user_ids)
+
+    def is_eligible(application: TrialApplication) -> bool:
+        pets = [application.pet] if application.pet else []
+        return not find_member_ineligibility_reason(event, application.user, pets, barred_user_ids)
+
+    candidates = list(filter(is_eligible, applications))
+    winners = SystemRandom().sample(candidates, min(event.slots, len(candidates)))
+    record_draw(clock, event, applications, winners)
+    session.flush()
