@@ -12,6 +12,8 @@ from sniffwell.points.router import router as points_router
 from sniffwell.products.router import router as products_router
 from sniffwell.recommendations.router import router as recommendations_router
 from sniffwell.reviews.router import router as reviews_router
+from sniffwell.trials.moderator_router import router as trials_moderator_router
+from sniffwell.trials.router import router as trials_router
 
 ROUTERS = [
     account_router,
@@ -26,4 +28,6 @@ ROUTERS = [
     products_router,
     recommendations_router,
     reviews_router,
+    trials_moderator_router,
+    trials_router,
 ]

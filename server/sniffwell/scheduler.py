@@ -11,15 +11,25 @@ from sniffwell.core.dependencies import Dependencies
 from sniffwell.core.jobs import delete_expired_rate_limit_counters
 from sniffwell.idempotency.jobs import delete_expired_idempotency_records
 from sniffwell.media.jobs import delete_expired_uploads
+from sniffwell.trials.jobs import (
+    delete_expired_delivery_addresses,
+    draw_due_trial_events,
+    send_trial_notifications,
+    send_trial_winner_emails,
+)
 
 JobIntervals = Mapping[Callable[[Dependencies], None], timedelta]
 
 JOB_THREAD_COUNT = 2
 JOB_INTERVALS: JobIntervals = {
     delete_expired_credentials: timedelta(hours=1),
+    delete_expired_delivery_addresses: timedelta(minutes=1),
     delete_expired_idempotency_records: timedelta(hours=1),
     delete_expired_rate_limit_counters: timedelta(hours=1),
     delete_expired_uploads: timedelta(minutes=1),
+    draw_due_trial_events: timedelta(seconds=10),
+    send_trial_notifications: timedelta(seconds=10),
+    send_trial_winner_emails: timedelta(minutes=1),
 }
 
 

@@ -13,6 +13,7 @@ from sniffwell.pets.service import delete_pets
 from sniffwell.points.ledger import void_points
 from sniffwell.products.saved_products import delete_saved_products
 from sniffwell.reviews.account_deletion import clear_review_photos, delete_reviews
+from sniffwell.trials.applications import erase_trial_applications
 from sniffwell.users.service import anonymize_user, lock_user
 
 
@@ -21,6 +22,7 @@ def delete_account(
 ) -> None:
     """Erase the member's personal data. delete_content also deletes reviews, posts and comments."""
     user = lock_user(session, user_id)
+    erase_trial_applications(session, user.id)
     if delete_content:
         delete_reviews(session, user.id)
     clear_review_photos(session, user.id)
