@@ -11,6 +11,8 @@ from sniffwell.pets.router import router as pets_router
 from sniffwell.points.router import router as points_router
 from sniffwell.products.router import router as products_router
 from sniffwell.recommendations.router import router as recommendations_router
+from sniffwell.reports.moderator_router import router as reports_moderator_router
+from sniffwell.reports.router import router as reports_router
 from sniffwell.reviews.router import router as reviews_router
 from sniffwell.trials.moderator_router import router as trials_moderator_router
 from sniffwell.trials.router import router as trials_router
@@ -27,6 +29,8 @@ ROUTERS = [
     points_router,
     products_router,
     recommendations_router,
+    reports_moderator_router,
+    reports_router,
     reviews_router,
     trials_moderator_router,
     trials_router,

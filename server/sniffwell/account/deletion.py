@@ -12,6 +12,7 @@ from sniffwell.notifications.service import delete_notifications
 from sniffwell.pets.service import delete_pets
 from sniffwell.points.ledger import void_points
 from sniffwell.products.saved_products import delete_saved_products
+from sniffwell.reports.account_deletion import erase_report_data
 from sniffwell.reviews.account_deletion import clear_review_photos, delete_reviews
 from sniffwell.trials.applications import erase_trial_applications
 from sniffwell.users.service import anonymize_user, lock_user
@@ -22,6 +23,7 @@ def delete_account(
 ) -> None:
     """Erase the member's personal data. delete_content also deletes reviews, posts and comments."""
     user = lock_user(session, user_id)
+    erase_report_data(session, user.id, delete_content=delete_content)
     erase_trial_applications(session, user.id)
     if delete_content:
         delete_reviews(session, user.id)
