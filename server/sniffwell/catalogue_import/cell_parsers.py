@@ -7,6 +7,7 @@ from enum import StrEnum
 from typing import TypeVar
 
 from sniffwell.core.text import fold_text
+from sniffwell.ingredients.label_splitting import split_label
 from sniffwell.nutrition.aafco import LifeStage
 from sniffwell.products.enums import ProductCategory, ProductSpecies
 
@@ -27,6 +28,8 @@ _BLANK_MARKERS = {
     "null",
     r"\n",
 }
+
+_SPREADSHEET_ERROR_PATTERN = re.compile(r"#(DIV/0!|NAME\?|NULL!|NUM!|REF!|VALUE!)")
 
 _BOUND = r"\(?(?:min|max)(?:imum)?\.?\)?:?"
 _PERCENT_PATTERN = re.compile(
@@ -64,9 +67,19 @@ def is_blank(text: str) -> bool:
     return text.lower() in _BLANK_MARKERS
 
 
+def parse_text(text: str) -> str:
+    if _SPREADSHEET_ERROR_PATTERN.fullmatch(text):
+        raise ValueError(f"{text!r} is a spreadsheet error")
+    return text
+
+
+def parse_label(text: str) -> list[str]:
+    return split_label(parse_text(text))
+
+
 def parse_percent(text: str) -> Decimal:
     """Parse a label value such as "8% min", "(max) 1,5 %", "<1.0% max" or ".80"."""
-    match = _PERCENT_PATTERN.fullmatch(" ".join(text.lower().split()))
+    match = _PERCENT_PATTERN.fullmatch(" ".join(fold_text(text).split()))
     if match is None:
         raise ValueError(f"{text!r} is not a percentage")
     return Decimal(match["number"].replace(",", "."))

@@ -29,12 +29,12 @@ MIN_MINERAL_PERCENT = Decimal("0.01")
 _NUTRIENTS_IN_EVERY_FOOD = (Nutrient.MOISTURE, Nutrient.ASH, *MINERALS)
 
 _PARSERS_BY_FIELD: dict[str, Callable[[str], object]] = {
-    "name": str,
-    "brand": str,
+    "name": cell_parsers.parse_text,
+    "brand": cell_parsers.parse_text,
     "category": cell_parsers.parse_category,
     "species": cell_parsers.parse_species,
     "life_stage": cell_parsers.parse_life_stage,
-    "raw_materials": split_label,
+    "raw_materials": cell_parsers.parse_label,
     "kcal_per_kg": cell_parsers.parse_kcal_per_kg,
 }
 
@@ -142,6 +142,8 @@ def validate_fields(values: Mapping[str, object], header: Header) -> ProductFiel
         issue = error.errors()[0]
         field = [part for part in issue["loc"] if isinstance(part, str)][-1]
         cause = issue["msg"].removeprefix("Value error, ")
+        if issue["type"] == "missing":
+            cause = f"{field} is required"
         if field != "analysis":
             raise RowError(header.get_column_name(field), cause) from error
         columns = [name for name in PROXIMATE_NUTRIENTS if name in header.column_indexes]

@@ -65,4 +65,6 @@ def _format_cell(value: object, number_format: str) -> str:
     number = Decimal(str(value))
     if "%" in _FORMAT_LITERAL_PATTERN.sub("", number_format):
         return f"{number * 100:f}%"
-    return f"{number.normalize():f}"
+    # A format such as 000000000000 shows a barcode's leading zeros.
+    digit_count = len(number_format) if set(number_format) == {"0"} else 0
+    return f"{number.normalize():f}".zfill(digit_count)

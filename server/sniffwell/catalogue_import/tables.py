@@ -25,8 +25,8 @@ MAX_ROW_COUNT = 200_000
 HEADER_SEARCH_ROW_COUNT = 50
 
 DELIMITERS = ",;\t|"
-# Detection among all known encodings mistakes Western European text for rarer code pages.
-DETECTED_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_32", "cp1252", "cp949", "cp932"]
+# With more candidates, detection mistakes short UTF-8 and cp1252 files for other code pages.
+DETECTED_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_32", "cp1252", "cp949"]
 
 RowReader = Callable[[], Iterator[SourceRow]]
 
