@@ -101,6 +101,9 @@ export default defineConfig([
   {
     // Playwright fixtures receive a callback named `use`, which is not the React hook.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
   },
 ]);

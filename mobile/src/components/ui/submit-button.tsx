@@ -1,15 +1,8 @@
-import { useRef } from 'react';
-import {
-  type FieldPath,
-  type FieldValues,
-  get,
-  type UseFormReturn,
-  useFormState,
-} from 'react-hook-form';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/hooks/use-is-online';
-import { getErrorFieldNames, getErrorMessage } from '@/lib/api/errors';
+import { submitForm } from '@/lib/forms/submit-form';
 
 import { Button } from './button';
 import { Column } from './layout';
@@ -36,19 +29,6 @@ export function SubmitButton<Values extends FieldValues, Output>({
   const isOnline = useIsOnline();
   const { isSubmitting, errors } = useFormState({ control: form.control });
   const errorMessage = errors.root?.message;
-  // A second tap can arrive before the render that `isSubmitting` causes.
-  const isInFlight = useRef(false);
-
-  async function submitForm(): Promise<void> {
-    if (isInFlight.current) return;
-    isInFlight.current = true;
-    try {
-      await form.handleSubmit((values) => onSubmit(values))();
-    } catch (error) {
-      showSubmitError(form, error);
-    }
-    isInFlight.current = false;
-  }
 
   return (
     <Column gap="sm">
@@ -67,18 +47,8 @@ export function SubmitButton<Values extends FieldValues, Output>({
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={isSubmitting}
         isDisabled={!isOnline || isSubmitDisabled}
-        onPress={submitForm}
+        onPress={() => submitForm(form, onSubmit)}
       />
     </Column>
   );
-}
-
-function showSubmitError<Values extends FieldValues, Output>(
-  form: UseFormReturn<Values, unknown, Output>,
-  error: unknown,
-): void {
-  const fieldName = getErrorFieldNames(error).find(
-    (name): name is FieldPath<Values> => typeof get(form.getValues(), name) === 'string',
-  );
-  form.setError(fieldName ?? 'root', { message: getErrorMessage(error) }, { shouldFocus: true });
 }

@@ -1,0 +1,34 @@
+import { TextInput } from 'react-native';
+
+import type { Dependencies } from '@/lib/dependencies';
+import { showToast } from '@/lib/feedback/toast';
+
+import { BrowserDatePicker } from './browser-date-picker';
+import { browserPhotoStorage } from './browser-photo-storage';
+import { STORAGE_KEYS } from './storage-keys';
+
+/** Replaces the device modules that throw in a browser. */
+export function adaptToBrowser(dependencies: Dependencies): Dependencies {
+  // BottomSheetTextInput calls this function, which react-native-web lacks.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  return {
+    ...dependencies,
+    apiUrl: localStorage.getItem(STORAGE_KEYS.apiUrl) ?? dependencies.apiUrl,
+    tokenStorage: {
+      readToken: async () => localStorage.getItem(STORAGE_KEYS.token),
+      writeToken: async (token) => localStorage.setItem(STORAGE_KEYS.token, token),
+      deleteToken: async () => localStorage.removeItem(STORAGE_KEYS.token),
+    },
+    photoPicker: {
+      ...dependencies.photoPicker,
+      requestPermission: async () => !localStorage.getItem(STORAGE_KEYS.isPhotoAccessDenied),
+    },
+    photoStorage: browserPhotoStorage,
+    openSystemSettings: async () => {
+      localStorage.removeItem(STORAGE_KEYS.isPhotoAccessDenied);
+      showToast('Photo access is on again.');
+    },
+    DatePicker: BrowserDatePicker,
+  };
+}

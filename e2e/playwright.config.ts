@@ -1,0 +1,84 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+import {
+  API_URL,
+  APP_URL,
+  getDatabaseUrl,
+  OUTPUT_DIRECTORY,
+  PORTS,
+  ROOT_DIRECTORY,
+} from './support/environment';
+
+const SERVER_START_TIMEOUT_MS = 600_000;
+const WEB_EXPORT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'web');
+
+const SCREENSHOT_VARIANTS = {
+  light: {},
+  dark: { colorScheme: 'dark' },
+  narrow: { viewport: { width: 320, height: 640 } },
+} as const;
+
+function findChromiumPath(): string {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const chromiumPath = ['chromium', 'chromium-browser', 'google-chrome']
+    .flatMap((name) => directories.map((directory) => path.join(directory, name)))
+    .find(existsSync);
+  if (!chromiumPath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
+  return chromiumPath;
+}
+
+const exportCommand = `npx expo export dev/app --platform web --no-minify --output-dir "${WEB_EXPORT_DIRECTORY}"`;
+const serveCommand = `npx sirv "${WEB_EXPORT_DIRECTORY}" --single --dev --quiet --host 127.0.0.1 --port ${PORTS.app}`;
+
+export default defineConfig({
+  outputDir: path.join(OUTPUT_DIRECTORY, 'results'),
+  // The tests share one API process, and some of them move its clock.
+  workers: 1,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: APP_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromiumPath() },
+  },
+  projects: [
+    { name: 'acceptance', testIgnore: 'screenshots/**' },
+    ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, options]) => ({
+      name: `screenshots-${variant}`,
+      testDir: 'screenshots',
+      metadata: { variant },
+      use: { ...options, deviceScaleFactor: 2 },
+    })),
+  ],
+  webServer: [
+    {
+      name: 'API',
+      command: `npm run dev:api -- --host 127.0.0.1 --port ${PORTS.api} --reset --product-count 300`,
+      env: { DATABASE_URL: getDatabaseUrl('e2e') },
+      url: `${API_URL}/health`,
+      cwd: ROOT_DIRECTORY,
+      timeout: SERVER_START_TIMEOUT_MS,
+      reuseExistingServer: !process.env.CI,
+    },
+    {
+      name: 'App',
+      command: process.env.E2E_SKIP_EXPORT ? serveCommand : `${exportCommand} && ${serveCommand}`,
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      url: APP_URL,
+      cwd: ROOT_DIRECTORY,
+      timeout: SERVER_START_TIMEOUT_MS,
+      reuseExistingServer: !process.env.CI,
+    },
+  ],
+});

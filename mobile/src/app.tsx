@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+
+import type { Dependencies } from '@/lib/dependencies';
+import { initializeApp } from '@/lib/initialize-app';
+import { NavigationRoot } from '@/navigation/navigation-root';
+
+export function App({ dependencies }: { dependencies: Dependencies }) {
+  const [isInitialized, setIsInitialized] = useState(false);
+
+  useEffect(() => {
+    // A storage failure must not keep the user on the splash screen.
+    void initializeApp(dependencies).finally(() => setIsInitialized(true));
+  }, [dependencies]);
+
+  return isInitialized ? <NavigationRoot /> : null;
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/ui/avatar';
+import { Column } from '@/components/ui/layout';
+import { MenuRow } from '@/components/ui/menu-row';
+import { Notice } from '@/components/ui/notice';
+import { QueryContent } from '@/components/ui/query-content';
+import { SectionCard } from '@/components/ui/section-card';
+import { SkeletonRow } from '@/components/ui/skeleton';
+import { useAccount } from '@/lib/account/use-account';
+
+import { ProfileStats } from './profile-stats';
+
+export function ProfileCard() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const accountQuery = useAccount();
+  return (
+    <SectionCard>
+      <QueryContent query={accountQuery} skeleton={<SkeletonRow />} isCompact>
+        {({ nickname, photoUrl, suspended }) => (
+          <>
+            <MenuRow
+              leading={<Avatar name={nickname} photoUrl={photoUrl} size={56} />}
+              label={nickname}
+              description={t('profile.title')}
+              onPress={() => navigation.navigate('ProfileForm')}
+            />
+            <Column gap="md" paddingVertical="sm">
+              <ProfileStats />
+              {suspended && (
+                <Notice
+                  tone="danger"
+                  title={t('suspended.title')}
+                  message={t('suspended.message')}
+                />
+              )}
+            </Column>
+          </>
+        )}
+      </QueryContent>
+    </SectionCard>
+  );
+}

@@ -1,0 +1,75 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
+import { Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
+import { TextLink } from '@/components/ui/text-link';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { getDependencies, type PhotoSource } from '@/lib/dependencies';
+import { showErrorToast } from '@/lib/feedback/toast';
+import { savePickedPhoto } from '@/lib/media/local-photos';
+import { startUpload } from '@/lib/media/upload-photos';
+
+interface PhotoPickerOptions {
+  maxCount: number;
+  onPicked: (photos: string[]) => void;
+  extraActions?: SheetAction[];
+}
+
+/** The add-photo flow. Render `pickerElement`: it holds the source sheet and the settings hint. */
+export function usePhotoPicker({ maxCount, onPicked, extraActions = [] }: PhotoPickerOptions) {
+  const { t } = useTranslation('media');
+  const { photoPicker, openSystemSettings } = getDependencies();
+  const isOnline = useIsOnline();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
+  const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+
+  async function addPhotos(source: PhotoSource): Promise<void> {
+    const isGranted = await photoPicker.requestPermission(source);
+    setDeniedSource(isGranted ? null : source);
+    if (!isGranted) return;
+    const uris = await photoPicker.pickPhotos(source, maxCount);
+    if (uris.length === 0) return;
+    // Some Android galleries ignore the selection limit.
+    if (uris.length > maxCount) showErrorToast(t('overLimit', { count: maxCount }));
+    const photos = await Promise.all(uris.slice(0, maxCount).map(savePickedPhoto));
+    onPicked(photos);
+    // Photos that are added offline upload when the form is submitted.
+    if (isOnline) photos.forEach(startUpload);
+  }
+
+  function selectSource(source: PhotoSource): void {
+    setIsPicking(true);
+    addPhotos(source)
+      .catch(() => showErrorToast(t('pickFailed')))
+      .finally(() => setIsPicking(false));
+  }
+
+  const pickerElement = (
+    <>
+      {deniedSource && (
+        <Notice tone="caution" message={t(`denied.${deniedSource}`)}>
+          <Row>
+            <TextLink label={t('openSettings')} onPress={openSystemSettings} />
+          </Row>
+        </Notice>
+      )}
+      <ActionSheet
+        title={t('sheetTitle')}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        actions={[
+          { label: t('source.camera'), icon: Camera, onPress: () => selectSource('camera') },
+          { label: t('source.library'), icon: Images, onPress: () => selectSource('library') },
+          ...extraActions,
+        ]}
+      />
+    </>
+  );
+
+  return { pickerElement, isPicking, openPicker: () => setIsSheetVisible(true) };
+}

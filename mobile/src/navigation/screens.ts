@@ -1,0 +1,33 @@
+import type { TabRootName } from '@/constants/routes';
+import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
+import { LicensesScreen } from '@/screens/account/licenses-screen';
+import { MyPageScreen } from '@/screens/account/my-page-screen';
+import { ProfileFormScreen } from '@/screens/account/profile-form-screen';
+import { SettingsScreen } from '@/screens/account/settings-screen';
+import { SignInScreen } from '@/screens/auth/sign-in-screen';
+import { PetFormScreen } from '@/screens/pets/pet-form-screen';
+
+import { defineScreen, type ScreenDefinition } from './define-screen';
+
+/** Screens that keep the tab bar. Any stack can open them; a deep link uses the tab given here. */
+export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
+  Home: [],
+  Catalogue: [],
+  Dictionary: [],
+  Community: [],
+  MyPage: [
+    defineScreen('MyPage', MyPageScreen, 'me'),
+    defineScreen('Settings', SettingsScreen, 'settings'),
+  ],
+};
+
+/** Screens that cover the tab bar. */
+export const FULL_SCREENS = [defineScreen('Licenses', LicensesScreen, 'licenses')];
+
+/** Screens that cover the tab bar and enter from the bottom. */
+export const FORM_SCREENS = [
+  defineScreen('SignIn', SignInScreen, 'sign-in'),
+  defineScreen('ProfileForm', ProfileFormScreen, 'profile-form'),
+  defineScreen('PetForm', PetFormScreen, 'pet-form'),
+  defineScreen('DeleteAccount', DeleteAccountScreen, 'delete-account'),
+];

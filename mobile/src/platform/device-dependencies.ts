@@ -1,0 +1,16 @@
+import { openSettings } from 'expo-linking';
+
+import type { Dependencies } from '@/lib/dependencies';
+
+import { DatePicker } from './date-picker';
+import { photoPicker } from './photo-picker';
+import { photoStorage } from './photo-storage';
+import { tokenStorage } from './token-storage';
+
+export const deviceDependencies: Omit<Dependencies, 'apiUrl'> = {
+  tokenStorage,
+  photoPicker,
+  photoStorage,
+  openSystemSettings: openSettings,
+  DatePicker,
+};

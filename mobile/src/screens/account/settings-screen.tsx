@@ -1,0 +1,51 @@
+import Constants from 'expo-constants';
+import Scale from 'lucide-react-native/icons/scale';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useTranslation } from 'react-i18next';
+
+import { PreferencesCard } from '@/components/account/preferences-card';
+import { StackHeader } from '@/components/ui/header';
+import { Column } from '@/components/ui/layout';
+import { LogoMark } from '@/components/ui/logo';
+import { MenuRow } from '@/components/ui/menu-row';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { SectionCard } from '@/components/ui/section-card';
+import { Text } from '@/components/ui/text';
+import type { ScreenProps } from '@/constants/routes';
+import { useIsSignedIn } from '@/lib/auth/session-store';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { t } = useTranslation('account');
+  const isSignedIn = useIsSignedIn();
+  return (
+    <Screen isGrouped header={<StackHeader title={t('settings.title')} />}>
+      <ScrollContent gap="md">
+        <PreferencesCard />
+        <SectionCard title={t('settings.about')}>
+          <MenuRow
+            icon={Scale}
+            label={t('licenses.title')}
+            onPress={() => navigation.navigate('Licenses')}
+          />
+        </SectionCard>
+        {isSignedIn && (
+          <SectionCard>
+            <MenuRow
+              icon={UserRoundX}
+              label={t('deletion.title')}
+              isDestructive
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </SectionCard>
+        )}
+        <Column align="center" gap="sm" paddingVertical="lg">
+          <LogoMark size={32} />
+          <Text variant="hint" color="textTertiary">
+            {t('settings.version', { version: Constants.expoConfig?.version })}
+          </Text>
+        </Column>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MemberGate } from '@/components/auth/member-gate';
+import { AvatarFormSkeleton } from '@/components/media/avatar-form-skeleton';
+import { PetForm } from '@/components/pets/pet-form';
+import { EmptyState } from '@/components/ui/empty-state';
+import { StackHeader } from '@/components/ui/header';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen } from '@/components/ui/screen';
+import type { ScreenProps } from '@/constants/routes';
+import type { PetDetail } from '@/lib/api/generated/types.gen';
+import { usePets } from '@/lib/pets/use-pets';
+
+export function PetFormScreen({ route, navigation }: ScreenProps<'PetForm'>) {
+  const { t } = useTranslation('pets');
+  const { petId, species } = route.params ?? {};
+  const petsQuery = usePets();
+  return (
+    <Screen
+      header={<StackHeader leading="close" title={t(petId ? 'form.editTitle' : 'form.addTitle')} />}
+    >
+      {petId ? (
+        <MemberGate>
+          <QueryContent query={petsQuery} skeleton={<AvatarFormSkeleton />}>
+            {(pets) => (
+              <PetEditor pet={pets.find(({ id }) => id === petId)} onSaved={navigation.goBack} />
+            )}
+          </QueryContent>
+        </MemberGate>
+      ) : (
+        <PetForm defaultSpecies={species} onSaved={navigation.goBack} />
+      )}
+    </Screen>
+  );
+}
+
+function PetEditor({ pet, onSaved }: { pet: PetDetail | undefined; onSaved: () => void }) {
+  const { t } = useTranslation('pets');
+  // The form stays mounted after a deletion removes its pet from the list, so that it can close.
+  const [initialPet] = useState(pet);
+  const editedPet = pet ?? initialPet;
+  return editedPet ? (
+    <PetForm pet={editedPet} onSaved={onSaved} />
+  ) : (
+    <EmptyState icon={PawPrint} title={t('notFound.title')} message={t('notFound.message')} />
+  );
+}

@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+import { client } from '@/lib/api/generated/client.gen';
+import { endSession } from '@/lib/auth/session';
+import { setDependencies } from '@/lib/dependencies';
+import { resolveConfirmation } from '@/lib/feedback/confirmation';
+import { queryClient } from '@/lib/query/query-client';
+
+import { mockAdapter, resetMockApi } from './mock-api';
+import { testDependencies } from './test-dependencies';
+
+configure({ asyncUtilTimeout: 10_000 });
+client.setConfig({ adapter: mockAdapter });
+// Query notifications arrive from a timer, which can fire between a test's awaited steps.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// A finite gcTime starts timers that keep Jest from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  setDependencies(testDependencies);
+  await endSession();
+  queryClient.clear();
+  await AsyncStorage.clear();
+  onlineManager.setOnline(true);
+  resolveConfirmation(false);
+  resetMockApi();
+  jest.clearAllMocks();
+});
