@@ -1,0 +1,91 @@
+"""Moderator changes to campaigns."""
+
+from sqlalchemy.orm import Session
+
+from sniffwell.audit_log.models import AuditAction
+from sniffwell.audit_log.service import Snapshot, record_moderator_action
+from sniffwell.core.clock import Clock
+from sniffwell.core.database import lock_row
+from sniffwell.core.error_codes import ErrorCode
+from sniffwell.core.errors import ApiError, InvalidFieldError
+from sniffwell.donations.models import Campaign
+from sniffwell.donations.schemas import CampaignFields, CampaignUpdate
+from sniffwell.donations.service import check_campaign_active
+from sniffwell.live_updates.models import LiveUpdateType
+from sniffwell.live_updates.service import publish_live_update
+from sniffwell.media.service import adopt_uploads, replace_attachments
+from sniffwell.users.models import User
+from sniffwell.users.service import lock_user
+
+
+def create_campaign(
+    session: Session, clock: Clock, moderator_id: int, fields: CampaignFields
+) -> Campaign:
+    moderator = lock_user(session, moderator_id)
+    _check_ends_in_future(clock, fields)
+    campaign = Campaign(version=0)
+    _save_campaign(session, clock, moderator, campaign, fields)
+    return campaign
+
+
+def update_campaign(
+    session: Session, clock: Clock, moderator_id: int, campaign_id: int, update: CampaignUpdate
+) -> Campaign:
+    moderator = lock_user(session, moderator_id)
+    campaign = lock_row(session, Campaign, campaign_id)
+    if update.version != campaign.version:
+        raise ApiError(
+            ErrorCode.EDIT_CONFLICT,
+            f"version={update.version} differs from the stored version={campaign.version}",
+        )
+    if update.ends_at != campaign.ends_at:
+        _check_ends_in_future(clock, update)
+    _save_campaign(session, clock, moderator, campaign, update)
+    return campaign
+
+
+def end_campaign(session: Session, clock: Clock, moderator_id: int, campaign_id: int) -> Campaign:
+    moderator = lock_user(session, moderator_id)
+    campaign = lock_row(session, Campaign, campaign_id)
+    check_campaign_active(clock, campaign)
+    fields = _read_fields(campaign)
+    fields.ends_at = clock.get_now()
+    _save_campaign(session, clock, moderator, campaign, fields)
+    return campaign
+
+
+def _check_ends_in_future(clock: Clock, fields: CampaignFields) -> None:
+    if fields.ends_at <= clock.get_now():
+        raise InvalidFieldError("endsAt", f"ends_at={fields.ends_at.isoformat()} has passed")
+
+
+def _read_fields(source: Campaign | CampaignFields) -> CampaignFields:
+    return CampaignFields.model_construct(
+        **{name: getattr(source, name) for name in CampaignFields.model_fields}
+    )
+
+
+def _save_campaign(
+    session: Session, clock: Clock, moderator: User, campaign: Campaign, fields: CampaignFields
+) -> None:
+    is_new = campaign.version == 0
+    previous_fields: Snapshot = {} if is_new else _read_fields(campaign)
+    if fields.photo_url:
+        adopt_uploads(session, moderator.id, [fields.photo_url])
+    replace_attachments(session, None, [campaign.photo_url], [fields.photo_url])
+    for name, value in _read_fields(fields):
+        setattr(campaign, name, value)
+    campaign.version += 1
+    session.add(campaign)
+    session.flush()
+    record_moderator_action(
+        session,
+        clock,
+        moderator,
+        AuditAction.CAMPAIGN_CREATED if is_new else AuditAction.CAMPAIGN_UPDATED,
+        subject_id=campaign.id,
+        subject_title=campaign.title,
+        before=previous_fields,
+        after=_read_fields(campaign),
+    )
+    publish_live_update(session, clock, LiveUpdateType.CAMPAIGN, campaign.id)
