@@ -9,6 +9,8 @@ from sniffwell.core.error_handlers import add_error_handlers
 from sniffwell.core.errors import ErrorResponse
 from sniffwell.core.request_logging import RequestLoggingMiddleware
 from sniffwell.idempotency.dependencies import RepeatedRequestError, replay_response
+from sniffwell.live_updates.broadcaster import Broadcaster
+from sniffwell.live_updates.router import webhooks
 from sniffwell.media.router import MAX_UPLOAD_BODY_BYTES
 from sniffwell.routers import ROUTERS
 from sniffwell.scheduler import JOB_INTERVALS, JobIntervals, create_scheduler
@@ -17,6 +19,7 @@ from sniffwell.scheduler import JOB_INTERVALS, JobIntervals, create_scheduler
 def create_app(dependencies: Dependencies, job_intervals: JobIntervals = JOB_INTERVALS) -> FastAPI:
     app = define_api()
     app.state.dependencies = dependencies
+    app.state.broadcaster = Broadcaster()
     app.state.scheduler = create_scheduler(dependencies, job_intervals)
     return app
 
@@ -29,6 +32,7 @@ def define_api() -> FastAPI:
         lifespan=_run_scheduler,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        webhooks=webhooks,
         # Both documentation pages load their scripts from a third-party host.
         docs_url=None,
         redoc_url=None,

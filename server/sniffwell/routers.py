@@ -5,6 +5,8 @@ from sniffwell.auth.router import router as auth_router
 from sniffwell.community.router import router as community_router
 from sniffwell.core.health import router as health_router
 from sniffwell.dictionary.router import router as dictionary_router
+from sniffwell.donations.router import router as donations_router
+from sniffwell.live_updates.router import router as live_updates_router
 from sniffwell.media.router import router as media_router
 from sniffwell.notifications.router import router as notifications_router
 from sniffwell.pets.router import router as pets_router
@@ -22,7 +24,9 @@ ROUTERS = [
     auth_router,
     community_router,
     dictionary_router,
+    donations_router,
     health_router,
+    live_updates_router,
     media_router,
     notifications_router,
     pets_router,

@@ -11,5 +11,5 @@ export const INVALIDATED_OPERATIONS: Record<LiveUpdateType, readonly OperationNa
   points: ['getAccount', 'getPointSummary', 'listPointEntries'],
   catalogueRequestQueue: [],
   inquiryQueue: [],
-  reportQueue: [],
+  reportQueue: ['listReportQueue'],
 };
