@@ -1,4 +1,4 @@
-import { REFERENCE_ENTRIES } from '@/test-support/dictionary';
+import { REFERENCE_ENTRIES } from '@/test-support/dictionary-builders';
 
 import { FOOD_ILLUSTRATIONS } from './food-illustrations';
 

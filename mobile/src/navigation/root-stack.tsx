@@ -1,4 +1,5 @@
 import { useSessionStore } from '@/lib/auth/session-store';
+import { useDictionarySync } from '@/lib/dictionary/use-dictionary';
 
 import { Stack } from './define-screen';
 import { FORM_SCREENS, FULL_SCREENS } from './screens';
@@ -6,6 +7,7 @@ import { Tabs, tabScreenElements } from './tabs';
 
 export function RootStack() {
   const signOutCount = useSessionStore((state) => state.signOutCount);
+  useDictionarySync();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {/* A new key closes every screen that the previous member had open. */}

@@ -5,6 +5,10 @@ import { MyPageScreen } from '@/screens/account/my-page-screen';
 import { ProfileFormScreen } from '@/screens/account/profile-form-screen';
 import { SettingsScreen } from '@/screens/account/settings-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
+import { DictionaryEntryFormScreen } from '@/screens/dictionary/dictionary-entry-form-screen';
+import { DictionaryEntryScreen } from '@/screens/dictionary/dictionary-entry-screen';
+import { DictionaryScreen } from '@/screens/dictionary/dictionary-screen';
+import { ModeratorDictionaryScreen } from '@/screens/dictionary/moderator-dictionary-screen';
 import { PetFormScreen } from '@/screens/pets/pet-form-screen';
 
 import { defineScreen, type ScreenDefinition } from './define-screen';
@@ -13,11 +17,15 @@ import { defineScreen, type ScreenDefinition } from './define-screen';
 export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
   Home: [],
   Catalogue: [],
-  Dictionary: [],
+  Dictionary: [
+    defineScreen('Dictionary', DictionaryScreen, 'food-guide'),
+    defineScreen('DictionaryEntry', DictionaryEntryScreen, 'food-guide/:entryId'),
+  ],
   Community: [],
   MyPage: [
     defineScreen('MyPage', MyPageScreen, 'me'),
     defineScreen('Settings', SettingsScreen, 'settings'),
+    defineScreen('ModeratorDictionary', ModeratorDictionaryScreen, 'moderator/food-guide'),
   ],
 };
 
@@ -30,4 +38,5 @@ export const FORM_SCREENS = [
   defineScreen('ProfileForm', ProfileFormScreen, 'profile-form'),
   defineScreen('PetForm', PetFormScreen, 'pet-form'),
   defineScreen('DeleteAccount', DeleteAccountScreen, 'delete-account'),
+  defineScreen('DictionaryEntryForm', DictionaryEntryFormScreen, 'food-form'),
 ];

@@ -1,5 +1,3 @@
-import catFace from '@lobehub/fluent-emoji-3d/assets/1f431.webp';
-import dogFace from '@lobehub/fluent-emoji-3d/assets/1f436.webp';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +7,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TONES } from '@/constants/colors';
 import { RADIUS } from '@/constants/spacing';
+import { SPECIES_ILLUSTRATIONS } from '@/constants/species';
 import { useTheme } from '@/hooks/use-theme';
 import type { FoodVerdict } from '@/lib/api/generated/types.gen';
 import type { VerdictField } from '@/lib/dictionary/verdicts';
@@ -30,7 +29,11 @@ export function VerdictCard({ field, verdict }: { field: VerdictField; verdict: 
       padding="md"
       style={[styles.card, { backgroundColor: colors[background] }]}
     >
-      <Illustration isPlain size={36} source={field === 'verdictDog' ? dogFace : catFace} />
+      <Illustration
+        isPlain
+        size={36}
+        source={SPECIES_ILLUSTRATIONS[field === 'verdictDog' ? 'dog' : 'cat']}
+      />
       <Column>
         <Text variant="caption" color={foreground}>
           {labels.species}

@@ -1,4 +1,4 @@
-import { buildDictionaryEntry } from '@/test-support/dictionary';
+import { buildDictionaryEntry } from '@/test-support/dictionary-builders';
 
 import { findMatchedAlias, getSourceHost, listDistinctAliases, splitList } from './entry-text';
 

@@ -1,5 +1,5 @@
 import type { DictionaryEntryDetail } from '@/lib/api/generated/types.gen';
-import { REFERENCE_ENTRIES } from '@/test-support/dictionary';
+import { REFERENCE_ENTRIES } from '@/test-support/dictionary-builders';
 
 import { searchDictionary } from './search-dictionary';
 

@@ -1,4 +1,4 @@
-import { buildDictionaryEntry, REFERENCE_ENTRIES } from '@/test-support/dictionary';
+import { buildDictionaryEntry, REFERENCE_ENTRIES } from '@/test-support/dictionary-builders';
 
 import { searchDictionary } from './search-dictionary';
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ModeratorGate } from '@/components/auth/moderator-gate';
 import { EntryForm } from '@/components/dictionary/entry-form';
 import { EntrySkeleton } from '@/components/dictionary/entry-skeleton';
 import { MissingEntryState } from '@/components/dictionary/missing-entry-state';
@@ -19,15 +20,17 @@ export function DictionaryEntryFormScreen({ route }: ScreenProps<'DictionaryEntr
         <StackHeader leading="close" title={t(entryId ? 'form.editTitle' : 'moderator.add')} />
       }
     >
-      {entryId ? (
-        <QueryContent query={entryQuery} skeleton={<EntrySkeleton />}>
-          {(entry) =>
-            entry ? <EntryForm key={entry.id} latestEntry={entry} /> : <MissingEntryState />
-          }
-        </QueryContent>
-      ) : (
-        <EntryForm />
-      )}
+      <ModeratorGate>
+        {entryId ? (
+          <QueryContent query={entryQuery} skeleton={<EntrySkeleton />}>
+            {(entry) =>
+              entry ? <EntryForm key={entry.id} latestEntry={entry} /> : <MissingEntryState />
+            }
+          </QueryContent>
+        ) : (
+          <EntryForm />
+        )}
+      </ModeratorGate>
     </Screen>
   );
 }

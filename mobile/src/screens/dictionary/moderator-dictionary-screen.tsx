@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ModeratorGate } from '@/components/auth/moderator-gate';
 import { DictionaryEntryRow } from '@/components/dictionary/dictionary-entry-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FloatingButton } from '@/components/ui/floating-button';
@@ -29,32 +30,34 @@ export function ModeratorDictionaryScreen({ navigation }: ScreenProps<'Moderator
   const entriesQuery = useDictionary((entries) => ({ items: filterEntries(entries, query) }));
   return (
     <Screen header={<StackHeader title={t('moderator.title')} />}>
-      <Column paddingHorizontal="lg" paddingVertical="md">
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t('moderator.searchPlaceholder')}
-        />
-      </Column>
-      <QueryList
-        hasFloatingButton
-        query={entriesQuery}
-        renderItem={({ item }) => (
-          <DictionaryEntryRow entry={item} destination="DictionaryEntryForm" />
-        )}
-        emptyState={
-          <EmptyState
-            icon={SearchX}
-            title={t('moderator.emptyTitle')}
-            message={t('moderator.emptyMessage')}
+      <ModeratorGate>
+        <Column paddingHorizontal="lg" paddingVertical="md">
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t('moderator.searchPlaceholder')}
           />
-        }
-      />
-      <FloatingButton
-        icon={Plus}
-        label={t('moderator.add')}
-        onPress={() => navigation.navigate('DictionaryEntryForm')}
-      />
+        </Column>
+        <QueryList
+          hasFloatingButton
+          query={entriesQuery}
+          renderItem={({ item }) => (
+            <DictionaryEntryRow entry={item} destination="DictionaryEntryForm" />
+          )}
+          emptyState={
+            <EmptyState
+              icon={SearchX}
+              title={t('moderator.emptyTitle')}
+              message={t('moderator.emptyMessage')}
+            />
+          }
+        />
+        <FloatingButton
+          icon={Plus}
+          label={t('moderator.add')}
+          onPress={() => navigation.navigate('DictionaryEntryForm')}
+        />
+      </ModeratorGate>
     </Screen>
   );
 }
