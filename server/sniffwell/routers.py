@@ -20,6 +20,8 @@ from sniffwell.trials.moderator_router import router as trials_moderator_router
 from sniffwell.trials.router import router as trials_router
 
 ROUTERS = [
+    # Routes are matched in order, so the most requested router comes first.
+    products_router,
     account_router,
     auth_router,
     community_router,
@@ -31,7 +33,6 @@ ROUTERS = [
     notifications_router,
     pets_router,
     points_router,
-    products_router,
     recommendations_router,
     reports_moderator_router,
     reports_router,

@@ -14,7 +14,6 @@ from sniffwell.catalogue_import.headers import Header
 from sniffwell.catalogue_import.report import ImportReport
 from sniffwell.catalogue_import.row_readers import SourceRow
 from sniffwell.catalogue_import.tables import Table
-from sniffwell.ingredients.label_splitting import split_label
 from sniffwell.nutrition.analysis import MINERALS, PROXIMATE_NUTRIENTS, Nutrient
 from sniffwell.products.barcodes import parse_barcode
 from sniffwell.products.enums import ProductCategory

@@ -2,9 +2,9 @@
 
 from bisect import bisect_left, insort
 from collections import defaultdict
-from collections.abc import Hashable, Iterable, Mapping
+from collections.abc import Collection, Hashable, Iterable, Mapping
 from functools import lru_cache
-from itertools import chain, islice
+from itertools import chain, islice, pairwise
 
 from sniffwell.products.search.bitmaps import build_bitmap, format_bitmap, list_members
 
@@ -18,11 +18,12 @@ SortKey = tuple[float, ...]
 
 
 class WordIndex:
-    """Finds the texts that contain a term. It scans the distinct words, not the texts."""
+    """Finds the texts that contain a term. It scans distinct words, not the texts."""
 
     def __init__(self) -> None:
         self._texts: dict[int, str] = {}
         self._ids_by_word: defaultdict[str, set[int]] = defaultdict(set)
+        self._words_by_bigram: defaultdict[tuple[str, str], list[str]] = defaultdict(list)
         self.match_term = lru_cache(TERM_CACHE_SIZE)(self._scan_words)
 
     def update_texts(self, texts: Mapping[int, str]) -> None:
@@ -33,12 +34,22 @@ class WordIndex:
             for word in previous_text.split():
                 self._ids_by_word[word].discard(text_id)
             for word in text.split():
-                self._ids_by_word[word].add(text_id)
+                self._add_word(word, text_id)
             self._texts[text_id] = text
             self.match_term.cache_clear()
 
+    def _add_word(self, word: str, text_id: int) -> None:
+        if word not in self._ids_by_word:
+            for bigram in set(pairwise(word)):
+                self._words_by_bigram[bigram].append(word)
+        self._ids_by_word[word].add(text_id)
+
     def _scan_words(self, term: str) -> int:
-        id_sets = [self._ids_by_word[word] for word in self._ids_by_word if term in word]
+        # A word that contains term contains each of its bigrams, so scan only the rarest one's.
+        words: Collection[str] = self._ids_by_word.keys()
+        for bigram in pairwise(term):
+            words = min(words, self._words_by_bigram.get(bigram, []), key=len)
+        id_sets = [self._ids_by_word[word] for word in words if term in word]
         return build_bitmap(list(chain.from_iterable(id_sets)))
 
 
