@@ -10,13 +10,20 @@ import { DictionaryEntryScreen } from '@/screens/dictionary/dictionary-entry-scr
 import { DictionaryScreen } from '@/screens/dictionary/dictionary-screen';
 import { ModeratorDictionaryScreen } from '@/screens/dictionary/moderator-dictionary-screen';
 import { PetFormScreen } from '@/screens/pets/pet-form-screen';
+import { CatalogueScreen } from '@/screens/products/catalogue-screen';
+import { CompareScreen } from '@/screens/products/compare-screen';
+import { ProductScreen } from '@/screens/products/product-screen';
+import { SavedProductsScreen } from '@/screens/products/saved-products-screen';
 
 import { defineScreen, type ScreenDefinition } from './define-screen';
 
 /** Screens that keep the tab bar. Any stack can open them; a deep link uses the tab given here. */
 export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
   Home: [],
-  Catalogue: [],
+  Catalogue: [
+    defineScreen('Catalogue', CatalogueScreen, 'products'),
+    defineScreen('Compare', CompareScreen, 'compare'),
+  ],
   Dictionary: [
     defineScreen('Dictionary', DictionaryScreen, 'food-guide'),
     defineScreen('DictionaryEntry', DictionaryEntryScreen, 'food-guide/:entryId'),
@@ -24,13 +31,17 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
   Community: [],
   MyPage: [
     defineScreen('MyPage', MyPageScreen, 'me'),
+    defineScreen('SavedProducts', SavedProductsScreen, 'saved-products'),
     defineScreen('Settings', SettingsScreen, 'settings'),
     defineScreen('ModeratorDictionary', ModeratorDictionaryScreen, 'moderator/food-guide'),
   ],
 };
 
 /** Screens that cover the tab bar. */
-export const FULL_SCREENS = [defineScreen('Licenses', LicensesScreen, 'licenses')];
+export const FULL_SCREENS = [
+  defineScreen('Product', ProductScreen, 'products/:productId'),
+  defineScreen('Licenses', LicensesScreen, 'licenses'),
+];
 
 /** Screens that cover the tab bar and enter from the bottom. */
 export const FORM_SCREENS = [

@@ -38,12 +38,7 @@ export function PhotoPager({ urls, height }: PhotoPagerProps) {
             aria-label={t('photos.open', { number: index + 1, total: urls.length })}
             onPress={() => setViewerIndex(index)}
           >
-            <RemoteImage
-              url={url}
-              resolution="large"
-              contentFit="contain"
-              style={{ width, height }}
-            />
+            <RemoteImage url={url} resolution="large" style={{ width, height }} />
           </Touchable>
         ))}
       </ScrollView>

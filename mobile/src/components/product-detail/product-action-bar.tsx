@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import Scale from 'lucide-react-native/icons/scale';
+import { useTranslation } from 'react-i18next';
+
+import { BottomBar } from '@/components/ui/bottom-bar';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import type { ProductDetail } from '@/lib/api/generated/types.gen';
+import { showToast } from '@/lib/feedback/toast';
+import { addToComparison } from '@/lib/products/compare-store';
+
+export function ProductActionBar({ product }: { product: ProductDetail }) {
+  const { t } = useTranslation('products');
+  const navigation = useNavigation();
+
+  function compareProduct(): void {
+    const { hasReplacedOldest } = addToComparison(product.id);
+    if (hasReplacedOldest) showToast(t('compare.replacedOldest'));
+    navigation.navigate('Compare', undefined, { pop: true });
+  }
+
+  return (
+    <BottomBar>
+      <Row gap="sm" align="flex-start">
+        {product.nutrition && (
+          <Button
+            variant="secondary"
+            icon={Scale}
+            label={t('compare.title')}
+            onPress={compareProduct}
+          />
+        )}
+      </Row>
+    </BottomBar>
+  );
+}

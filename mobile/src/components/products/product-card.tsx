@@ -1,0 +1,118 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Column, Row } from '@/components/ui/layout';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { BORDER_WIDTH, RADIUS } from '@/constants/spacing';
+import { createStyles } from '@/hooks/create-styles';
+import type { ProductSummary } from '@/lib/api/generated/types.gen';
+import { useSelectedPet } from '@/lib/pets/use-selected-pet';
+import { findAllergenWarnings } from '@/lib/products/pet-fit';
+import { getProductTypeLabel, getTargetLabel } from '@/lib/products/product-labels';
+import { useOpenProduct } from '@/lib/products/use-open-product';
+
+import { AllergenBadge } from './allergen-badge';
+import { ProductImage } from './product-image';
+import { ProductRating } from './product-rating';
+import { ProductTitle } from './product-title';
+import { RankBadge } from './rank-badge';
+
+const IMAGE_SIZE = 116;
+
+interface ProductCardProps {
+  product: ProductSummary;
+  rank?: number;
+  /** An extra line in the accent color, such as the reason for a recommendation. */
+  footnote?: string;
+  /** Called when the card opens Product. It must keep its identity between renders. */
+  onOpen?: () => void;
+}
+
+/** A list card that opens Product and warns about what the selected pet avoids. */
+export const ProductCard = memo(function ProductCard({
+  product,
+  rank,
+  footnote,
+  onOpen,
+}: ProductCardProps) {
+  const { t } = useTranslation('products');
+  const styles = useStyles();
+  const openProduct = useOpenProduct();
+  const warnings = findAllergenWarnings(product, useSelectedPet());
+  const matchedRawMaterials = [...new Set(warnings.map((warning) => warning.rawMaterial))];
+  return (
+    <Touchable
+      testID="product-card"
+      onPress={() => {
+        onOpen?.();
+        openProduct(product);
+      }}
+      style={styles.card}
+    >
+      <ProductImage product={product} size={IMAGE_SIZE} style={styles.image} />
+      {rank !== undefined && <RankBadge rank={rank} />}
+      <Column fill gap="xs" padding="md" justify="center">
+        <ProductTitle product={product} numberOfLines={3} />
+        <ProductRating product={product} />
+        {footnote ? (
+          <Text variant="hint" color="primary">
+            {footnote}
+          </Text>
+        ) : null}
+        <Row gap="xs" wrap>
+          <Badge tone="outline" label={getProductTypeLabel(product)} />
+          <Badge tone="outline" label={getTargetLabel(product)} />
+          {warnings.map((warning) => (
+            <AllergenBadge key={warning.allergen} warning={warning} />
+          ))}
+        </Row>
+        {warnings.length > 0 && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {t('card.matchedIngredients', { ingredients: matchedRawMaterials.join(', ') })}
+          </Text>
+        )}
+      </Column>
+    </Touchable>
+  );
+}, arePropsEqual);
+
+/** Compares by value, because each search response holds new objects for the same products. */
+function arePropsEqual(previousProps: ProductCardProps, nextProps: ProductCardProps): boolean {
+  return replaceEqualDeep(previousProps, nextProps) === previousProps;
+}
+
+export function renderProductCard({ item }: { item: ProductSummary }) {
+  return <ProductCard product={item} />;
+}
+
+export function ProductCardSkeleton() {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <Skeleton width="32%" height={IMAGE_SIZE} radius={0} />
+      <Column fill gap="sm" padding="md" justify="center">
+        <Skeleton width="35%" height={10} />
+        <Skeleton width="85%" />
+        <Skeleton width="30%" height={12} />
+        <Skeleton width="55%" height={18} />
+      </Column>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  image: { width: '32%', height: 'auto', minHeight: IMAGE_SIZE, borderRadius: 0 },
+}));

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { Column, Row } from '@/components/ui/layout';
+import { TouchableRow } from '@/components/ui/touchable-row';
+import type { ProductSummary } from '@/lib/api/generated/types.gen';
+
+import { ProductImage } from './product-image';
+import { ProductTitle } from './product-title';
+
+interface ProductRowProps {
+  product: Pick<ProductSummary, 'brand' | 'name' | 'category' | 'imageUrls'>;
+  onPress?: () => void;
+  trailing?: ReactNode;
+}
+
+/** A small photo with the brand and name. It has no horizontal padding. */
+export function ProductRow({ product, onPress, trailing }: ProductRowProps) {
+  const content = (
+    <>
+      <ProductImage product={product} size={52} />
+      <Column fill>
+        <ProductTitle product={product} />
+      </Column>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <Row gap="md">{content}</Row>;
+  return <TouchableRow onPress={() => onPress()}>{content}</TouchableRow>;
+}

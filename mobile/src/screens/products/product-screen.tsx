@@ -1,0 +1,84 @@
+import Share from 'lucide-react-native/icons/share-2';
+import { useTranslation } from 'react-i18next';
+
+import { NutritionSection } from '@/components/product-detail/nutrition-section';
+import { ProductActionBar } from '@/components/product-detail/product-action-bar';
+import { ProductOverview } from '@/components/product-detail/product-overview';
+import { ProductSkeleton } from '@/components/product-detail/product-skeleton';
+import { RawMaterialsSection } from '@/components/product-detail/raw-materials-section';
+import { SaveProductButton } from '@/components/product-detail/save-product-button';
+import {
+  type Section,
+  SectionedScrollView,
+} from '@/components/product-detail/sectioned-scroll-view';
+import { Divider } from '@/components/ui/divider';
+import { StackHeader } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen } from '@/components/ui/screen';
+import type { ScreenProps } from '@/constants/routes';
+import type { ProductDetail } from '@/lib/api/generated/types.gen';
+import { i18n } from '@/lib/i18n/i18n';
+import { shareProduct } from '@/lib/products/share-product';
+import { getCachedProductSummary } from '@/lib/products/use-open-product';
+import { useProduct } from '@/lib/products/use-product';
+
+export function ProductScreen({ route }: ScreenProps<'Product'>) {
+  const { t } = useTranslation('products');
+  const { productId } = route.params;
+  const productQuery = useProduct(productId);
+  const product = productQuery.data;
+  const summary = product ?? getCachedProductSummary(productId);
+
+  const actions = summary && (
+    <>
+      <SaveProductButton productId={productId} />
+      <IconButton
+        icon={Share}
+        size={22}
+        label={t('detail.share')}
+        onPress={() => shareProduct(summary)}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<StackHeader actions={actions} />}>
+      <SectionedScrollView
+        key={productId}
+        header={
+          <>
+            {summary && <ProductOverview product={summary} />}
+            <QueryContent
+              query={productQuery}
+              skeleton={<ProductSkeleton includesOverview={!summary} />}
+              isCompact={summary !== undefined}
+            >
+              {() => <Divider variant="band" />}
+            </QueryContent>
+          </>
+        }
+        sections={product ? buildSections(product) : []}
+        onRefresh={productQuery.refetch}
+      />
+      {product && <ProductActionBar product={product} />}
+    </Screen>
+  );
+}
+
+function buildSections(product: ProductDetail): Section[] {
+  const sections: Section[] = [];
+  if (product.nutrition) {
+    sections.push({
+      value: 'nutrition',
+      label: i18n.t('products:detail.nutrition'),
+      content: <NutritionSection product={product} nutrition={product.nutrition} />,
+    });
+  }
+  sections.push({
+    value: 'rawMaterials',
+    label: i18n.t('products:detail.rawMaterials'),
+    content: <RawMaterialsSection product={product} />,
+  });
+  return sections;
+}
