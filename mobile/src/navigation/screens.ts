@@ -14,6 +14,8 @@ import { CatalogueScreen } from '@/screens/products/catalogue-screen';
 import { CompareScreen } from '@/screens/products/compare-screen';
 import { ProductScreen } from '@/screens/products/product-screen';
 import { SavedProductsScreen } from '@/screens/products/saved-products-screen';
+import { BlockedMembersScreen } from '@/screens/reports/blocked-members-screen';
+import { ReportScreen } from '@/screens/reports/report-screen';
 
 import { defineScreen, type ScreenDefinition } from './define-screen';
 
@@ -34,6 +36,7 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
     defineScreen('SavedProducts', SavedProductsScreen, 'saved-products'),
     defineScreen('Settings', SettingsScreen, 'settings'),
     defineScreen('ModeratorDictionary', ModeratorDictionaryScreen, 'moderator/food-guide'),
+    defineScreen('BlockedMembers', BlockedMembersScreen, 'blocked-members'),
   ],
 };
 
@@ -50,4 +53,5 @@ export const FORM_SCREENS = [
   defineScreen('PetForm', PetFormScreen, 'pet-form'),
   defineScreen('DeleteAccount', DeleteAccountScreen, 'delete-account'),
   defineScreen('DictionaryEntryForm', DictionaryEntryFormScreen, 'food-form'),
+  defineScreen('Report', ReportScreen, 'report/:targetType/:targetId'),
 ];

@@ -2,8 +2,9 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session, joinedload
 
 from sniffwell.community.models import Comment, Post
@@ -38,7 +39,7 @@ def load_targets(
     session: Session, target_type: ReportTargetType, target_ids: Collection[int]
 ) -> dict[int, Target]:
     """Read the targets from the database and return them by id. Missing ids are omitted."""
-    statement = {
+    statements: dict[ReportTargetType, Select[Any]] = {
         ReportTargetType.REVIEW: (
             select(Review).where(Review.id.in_(target_ids)).options(joinedload(Review.product))
         ),
@@ -46,8 +47,8 @@ def load_targets(
         ReportTargetType.COMMENT: (
             select(Comment).where(Comment.id.in_(target_ids)).options(joinedload(Comment.post))
         ),
-    }[target_type]
-    rows = session.scalars(statement, execution_options={"populate_existing": True})
+    }
+    rows = session.scalars(statements[target_type].execution_options(populate_existing=True))
     return {content.id: _build_target(content) for content in rows}
 
 
