@@ -1,8 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
 
+import { MenuRow } from '@/components/ui/menu-row';
 import { SectionCard } from '@/components/ui/section-card';
 
 export function ActivityMenu() {
   const { t } = useTranslation('account');
-  return <SectionCard title={t('menu.activity')}>{null}</SectionCard>;
+  const navigation = useNavigation();
+  return (
+    <SectionCard title={t('menu.activity')}>
+      <MenuRow
+        icon={Bookmark}
+        label={t('menu.savedProducts')}
+        onPress={() => navigation.navigate('SavedProducts')}
+      />
+    </SectionCard>
+  );
 }
