@@ -11,6 +11,8 @@ import { PhotoViewer } from './photo-viewer';
 import { RemoteImage } from './remote-image';
 import { Touchable } from './touchable';
 
+const BLUR_RADIUS = 12;
+
 interface PhotoPagerProps {
   urls: string[];
   height: number;
@@ -37,8 +39,16 @@ export function PhotoPager({ urls, height }: PhotoPagerProps) {
             key={url}
             aria-label={t('photos.open', { number: index + 1, total: urls.length })}
             onPress={() => setViewerIndex(index)}
+            style={[styles.page, { width, height }]}
           >
-            <RemoteImage url={url} resolution="large" style={{ width, height }} />
+            {/* A blurred copy fills the margins, so that a photo of any shape is shown whole. */}
+            <RemoteImage
+              url={url}
+              blurRadius={BLUR_RADIUS}
+              fallback={false}
+              style={styles.blurredCopy}
+            />
+            <RemoteImage url={url} resolution="large" contentFit="contain" style={styles.photo} />
           </Touchable>
         ))}
       </ScrollView>
@@ -57,6 +67,9 @@ export function PhotoPager({ urls, height }: PhotoPagerProps) {
 }
 
 const useStyles = createStyles((colors) => ({
+  page: { overflow: 'hidden' },
+  blurredCopy: { position: 'absolute', inset: -2 * BLUR_RADIUS },
+  photo: { flex: 1, backgroundColor: 'transparent' },
   dots: {
     position: 'absolute',
     bottom: SPACING.sm,

@@ -17,6 +17,7 @@ interface RemoteImageProps {
   style: StyleProp<ViewStyle>;
   resolution?: 'thumbnail' | 'large';
   contentFit?: 'cover' | 'contain';
+  blurRadius?: number;
   /** Shown when the image fails to load. */
   fallback?: ReactNode;
 }
@@ -26,6 +27,7 @@ export function RemoteImage({
   style,
   resolution = 'thumbnail',
   contentFit = 'cover',
+  blurRadius,
   fallback,
 }: RemoteImageProps) {
   const styles = useStyles();
@@ -44,6 +46,7 @@ export function RemoteImage({
           placeholder={uri === thumbnailUri ? undefined : { uri: thumbnailUri }}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
+          blurRadius={blurRadius}
           cachePolicy="memory-disk"
           recyclingKey={url}
           transition={FADE_DURATION_MS}
