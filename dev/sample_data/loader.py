@@ -5,6 +5,7 @@ from sqlalchemy import select
 from dev.sample_data.context import SampleContext
 from dev.sample_data.members import load_members
 from dev.sample_data.products.loading import load_products
+from dev.sample_data.reviews.loading import load_reviews
 from sniffwell.core.dependencies import Dependencies
 from sniffwell.users.models import User
 
@@ -12,6 +13,7 @@ DEFAULT_PRODUCT_COUNT = 4200
 LOADING_STEPS = [
     load_members,
     load_products,
+    load_reviews,
 ]
 
 

@@ -39,6 +39,7 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("photo_urls", sa.JSON(), nullable=False),
         sa.Column("sponsored", sa.Boolean(), nullable=False),
+        sa.Column("trial_application_id", sa.BigInteger(), nullable=True),
         sa.Column("created_at", UtcDateTime(), nullable=False),
         sa.Column("edited_at", UtcDateTime(), nullable=True),
         sa.Column("pet_id", sa.BigInteger(), nullable=True),
@@ -55,6 +56,12 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["product_id"], ["products.id"], name=op.f("fk_reviews_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["trial_application_id"],
+            ["trial_applications.id"],
+            name=op.f("fk_reviews_trial_application_id"),
+            ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
         sa.UniqueConstraint(
@@ -87,6 +94,9 @@ def upgrade() -> None:
         "reviews",
         ["product_id", "status", "rating", "created_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_reviews_trial_application_id"), "reviews", ["trial_application_id"], unique=False
     )
     op.create_table(
         "review_keywords",

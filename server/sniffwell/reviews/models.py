@@ -40,6 +40,9 @@ class Review(Base):
     body: Mapped[str] = mapped_column(Text)
     photo_urls: Mapped[list[str]]
     sponsored: Mapped[bool]
+    trial_application_id: Mapped[int | None] = mapped_column(
+        ForeignKey("trial_applications.id", ondelete="SET NULL"), index=True
+    )
     created_at: Mapped[datetime]
     edited_at: Mapped[datetime | None]
 
@@ -63,6 +66,10 @@ class Review(Base):
     @property
     def breed_name(self) -> str:
         return self.breed.name
+
+    @property
+    def is_trial_review(self) -> bool:
+        return self.trial_application_id is not None
 
     @property
     def is_hidden(self) -> bool:

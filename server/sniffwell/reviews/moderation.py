@@ -9,6 +9,7 @@ from sniffwell.points.models import PointReason
 from sniffwell.products.service import lock_product
 from sniffwell.reviews.aggregates import add_to_aggregates, remove_from_aggregates
 from sniffwell.reviews.models import Review
+from sniffwell.trials.review_obligations import reopen_trial_application
 from sniffwell.users.models import User
 
 
@@ -19,6 +20,8 @@ def hide_review(
     if not review.is_hidden:
         remove_from_aggregates(session, product, review)
         reverse_points(session, clock, author, PointReason.REVIEW, review.id)
+    if reason is HiddenReason.VIOLATION:
+        reopen_trial_application(session, author.id, product.id)
     review.status = ContentStatus.HIDDEN
     review.hidden_reason = reason
 

@@ -1,4 +1,4 @@
-"""The points that saving a review earns."""
+"""What saving a review gives its author: points, and the completion of a won trial."""
 
 from sqlalchemy.orm import Session
 
@@ -13,18 +13,32 @@ from sniffwell.points.ledger import (
 from sniffwell.points.models import PointReason
 from sniffwell.points.schemas import PointAward
 from sniffwell.reviews.models import Review
+from sniffwell.trials.review_obligations import PendingTrial, complete_trial_application
 from sniffwell.users.models import User
 
 
 def reward_review(
     session: Session, clock: Clock, author: User, review: Review, *, is_new: bool
 ) -> PointAward:
-    if not is_new:
+    """Complete a pending trial and award points. An edit earns only by completing a trial."""
+    trial = complete_trial_application(session, clock, author.id, review.product_id)
+    if trial is not None:
+        review.trial_application_id = trial.application_id
+        review.sponsored = True
+    if trial is not None and trial.is_on_time:
+        reason = PointReason.TRIAL_REVIEW
+    elif is_new:
+        reason = PointReason.REVIEW
+    else:
         return PointAward(amount=0, is_limited=False)
-    subject = PointSubject(PointReason.REVIEW, review.id, review.product.name)
+    subject = PointSubject(reason, review.id, review.product.name)
     return award_points(session, clock, author, subject)
 
 
-def estimate_new_review_points(session: Session, clock: Clock, author_id: int) -> int:
+def estimate_new_review_points(
+    session: Session, clock: Clock, author_id: int, trial: PendingTrial | None
+) -> int:
+    if trial is not None and trial.is_on_time:
+        return POINTS_BY_REASON[PointReason.TRIAL_REVIEW]
     remaining_amount = DAILY_POINT_LIMIT - sum_points_earned_today(session, clock, author_id)
     return min(POINTS_BY_REASON[PointReason.REVIEW], remaining_amount)

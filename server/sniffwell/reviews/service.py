@@ -26,6 +26,7 @@ from sniffwell.reviews.schemas import (
     ReviewFields,
     SavedReview,
 )
+from sniffwell.trials.review_obligations import find_pending_trial, reopen_trial_application
 from sniffwell.users.service import lock_user
 
 
@@ -34,11 +35,12 @@ def get_own_review_status(
 ) -> OwnReviewStatus:
     product = get_product(session, product_id)
     review = _find_review(session, author_id, product.id)
+    trial = find_pending_trial(session, clock, author_id, product.id)
     return OwnReviewStatus(
         review=review if review and not review.deleted else None,
         hidden_reason=review.hidden_reason if review else None,
-        is_trial_review=False,
-        point_amount=estimate_new_review_points(session, clock, author_id),
+        is_trial_review=trial is not None or (review is not None and review.is_trial_review),
+        point_amount=estimate_new_review_points(session, clock, author_id, trial),
     )
 
 
@@ -53,20 +55,20 @@ def create_review(
             ErrorCode.REVIEW_EXISTS,
             f"author_id={author.id} has review_id={existing_review.id} of product_id={product.id}",
         )
-    review = insert_review(session, clock, author.id, product, fields)
+    review = build_review(session, clock, author.id, product, fields)
+    session.add(review)
+    session.flush()
     point_award = reward_review(session, clock, author, review, is_new=True)
     add_to_aggregates(session, product, [review])
     return _build_saved_review(review, point_award)
 
 
-def insert_review(
+def build_review(
     session: Session, clock: Clock, author_id: int, product: Product, fields: NewReviewFields
 ) -> Review:
-    """Validate and store the row. The caller rewards it and adds it to the aggregates."""
+    """Validate fields, attach the photos and return the unsaved row."""
     review = Review(author_id=author_id, product=product, created_at=clock.get_now())
     _apply_fields(session, clock, review, fields)
-    session.add(review)
-    session.flush()
     return review
 
 
@@ -90,6 +92,7 @@ def delete_review(session: Session, clock: Clock, author_id: int, review_id: int
     review = _get_own_review(session, author.id, review_id)
     product = lock_product(session, review.product_id)
     reverse_points(session, clock, author, PointReason.REVIEW, review.id)
+    reopen_trial_application(session, author.id, product.id)
     replace_attachments(session, author.id, review.photo_urls, [])
     if review.is_hidden:
         review.deleted = True
@@ -135,7 +138,7 @@ def _apply_fields(session: Session, clock: Clock, review: Review, fields: Review
     review.usage_period = fields.usage_period
     review.body = fields.body
     review.photo_urls = list(dict.fromkeys(fields.photo_urls))
-    review.sponsored = fields.sponsored
+    review.sponsored = fields.sponsored or review.is_trial_review
 
 
 def _apply_pet(session: Session, clock: Clock, review: Review, pet_id: int) -> None:

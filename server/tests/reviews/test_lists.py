@@ -37,6 +37,14 @@ def test_sponsored_reviews_can_be_excluded(client, product):
     assert list_ratings(client, product, excludeSponsored=True) == [3]
 
 
+def test_review_of_blocked_member_is_left_out_for_blocker(client, member, other_member, product):
+    create_review(other_member, product, rating=2)
+
+    member.put(f"/blocked-members/{other_member.id}")
+
+    assert (list_ratings(member, product), list_ratings(client, product)) == ([], [2])
+
+
 def test_next_page_continues_after_cursor(client, product):
     reviews = [create_review_by_new_member(client, product) for _ in range(21)]
     cursor = get_body(client.get(f"/products/{product['id']}/reviews"))["nextCursor"]

@@ -1,0 +1,77 @@
+import pytest
+
+from sniffwell.core.content import HiddenReason
+from tests.support.pets import create_pet
+from tests.support.points import list_ledger_amounts
+from tests.support.responses import get_body
+from tests.support.reviews import (
+    create_review,
+    delete_review,
+    get_own_review_status,
+    hide_review,
+    put_review,
+)
+from tests.support.trials import create_won_trial, get_application_status
+
+
+@pytest.fixture
+def winner(member, product):
+    create_won_trial(member, product, create_pet(member))
+    return member
+
+
+def test_status_announces_trial_review_for_100_points(winner, product):
+    status = get_own_review_status(winner, product)
+
+    assert (status["isTrialReview"], status["pointAmount"]) == (True, 100)
+
+
+def test_trial_review_earns_100_points_once(winner, product):
+    get_body(put_review(winner, create_review(winner, product)))
+
+    assert list_ledger_amounts(winner) == [100]
+
+
+def test_trial_review_is_sponsored_whatever_the_request_says(winner, product):
+    assert create_review(winner, product, sponsored=False)["sponsored"] is True
+
+
+def test_edit_cannot_remove_sponsored_label_from_trial_review(winner, product):
+    review = create_review(winner, product)
+
+    assert get_body(put_review(winner, review, sponsored=False))["sponsored"] is True
+
+
+def test_updating_earlier_review_brings_award_to_100(member, product):
+    review = create_review(member, product)
+    create_won_trial(member, product, create_pet(member))
+
+    get_body(put_review(member, review))
+
+    assert list_ledger_amounts(member) == [50, 50]
+    assert get_application_status(member) == "reviewed"
+
+
+def test_late_trial_review_earns_50_points(winner, product, clock):
+    clock.advance_time(days=15)
+
+    create_review(winner, product)
+
+    assert list_ledger_amounts(winner) == [50]
+
+
+def test_deleting_trial_review_reverses_points_and_reopens_trial(winner, product):
+    delete_review(winner, create_review(winner, product))
+
+    assert list_ledger_amounts(winner) == [100, -100]
+    assert get_application_status(winner) == "selected"
+
+
+@pytest.mark.parametrize(
+    ("reason", "expected_status"),
+    [(HiddenReason.PENDING_MODERATION, "reviewed"), (HiddenReason.VIOLATION, "selected")],
+)
+def test_only_upheld_violation_reopens_trial(client, winner, product, reason, expected_status):
+    hide_review(client, create_review(winner, product), reason)
+
+    assert get_application_status(winner) == expected_status
