@@ -13,7 +13,6 @@ import {
 } from './support/environment';
 
 const SERVER_START_TIMEOUT_MS = 600_000;
-const WEB_EXPORT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'web');
 
 const SCREENSHOT_VARIANTS = {
   light: {},
@@ -31,8 +30,8 @@ function findChromiumPath(): string {
   return chromiumPath;
 }
 
-const exportCommand = `npx expo export dev/app --platform web --no-minify --output-dir "${WEB_EXPORT_DIRECTORY}"`;
-const serveCommand = `npx sirv "${WEB_EXPORT_DIRECTORY}" --single --dev --quiet --host 127.0.0.1 --port ${PORTS.app}`;
+const exportCommand = 'npm exec --workspace dev/app -- expo export --platform web --no-minify';
+const serveCommand = `npx sirv dev/app/dist --single --dev --quiet --host 127.0.0.1 --port ${PORTS.app}`;
 
 export default defineConfig({
   outputDir: path.join(OUTPUT_DIRECTORY, 'results'),
