@@ -1,8 +1,12 @@
-import type { ExpoConfig } from 'expo/config';
+import path from 'node:path';
 
-import { buildAppConfig } from '../../mobile/app.config.ts';
+import { type ExpoConfig, getConfig } from 'expo/config';
 
-const appConfig = buildAppConfig('../../mobile/assets');
+const storeConfig = getConfig(path.join(__dirname, '../../mobile'), { isPublicConfig: true }).exp;
+// Asset paths are relative to the project directory.
+const appConfig: ExpoConfig = JSON.parse(
+  JSON.stringify(storeConfig).replaceAll('./assets/', '../../mobile/assets/'),
+);
 
 // The identifiers differ, so that this build installs beside the store build.
 const devConfig: ExpoConfig = {
