@@ -15,6 +15,7 @@ export type TabStackParamList = {
   DictionaryEntry: { entryId: string };
 
   Community: undefined;
+  PostSearch: undefined;
   MyPosts: undefined;
   BlockedMembers: undefined;
 
@@ -55,7 +56,7 @@ export type FullScreenParamList = {
   DictionaryEntryForm: { entryId: string } | undefined;
 
   Post: { postId: string };
-  PostForm: { postId?: string } | undefined;
+  PostForm: { postId?: string; board?: 'daily' | 'tips' | 'worries' } | undefined;
   Report: { targetType: 'review' | 'post' | 'comment'; targetId: string };
 
   Trial: { eventId: string };

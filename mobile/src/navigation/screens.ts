@@ -5,6 +5,11 @@ import { MyPageScreen } from '@/screens/account/my-page-screen';
 import { ProfileFormScreen } from '@/screens/account/profile-form-screen';
 import { SettingsScreen } from '@/screens/account/settings-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
+import { CommunityScreen } from '@/screens/community/community-screen';
+import { MyPostsScreen } from '@/screens/community/my-posts-screen';
+import { PostFormScreen } from '@/screens/community/post-form-screen';
+import { PostScreen } from '@/screens/community/post-screen';
+import { PostSearchScreen } from '@/screens/community/post-search-screen';
 import { DictionaryEntryFormScreen } from '@/screens/dictionary/dictionary-entry-form-screen';
 import { DictionaryEntryScreen } from '@/screens/dictionary/dictionary-entry-screen';
 import { DictionaryScreen } from '@/screens/dictionary/dictionary-screen';
@@ -30,13 +35,17 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
     defineScreen('Dictionary', DictionaryScreen, 'food-guide'),
     defineScreen('DictionaryEntry', DictionaryEntryScreen, 'food-guide/:entryId'),
   ],
-  Community: [],
+  Community: [
+    defineScreen('Community', CommunityScreen, 'community'),
+    defineScreen('PostSearch', PostSearchScreen, 'community/search'),
+  ],
   MyPage: [
     defineScreen('MyPage', MyPageScreen, 'me'),
     defineScreen('SavedProducts', SavedProductsScreen, 'saved-products'),
     defineScreen('Settings', SettingsScreen, 'settings'),
     defineScreen('ModeratorDictionary', ModeratorDictionaryScreen, 'moderator/food-guide'),
     defineScreen('BlockedMembers', BlockedMembersScreen, 'blocked-members'),
+    defineScreen('MyPosts', MyPostsScreen, 'my-posts'),
   ],
 };
 
@@ -44,6 +53,7 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
 export const FULL_SCREENS = [
   defineScreen('Product', ProductScreen, 'products/:productId'),
   defineScreen('Licenses', LicensesScreen, 'licenses'),
+  defineScreen('Post', PostScreen, 'posts/:postId'),
 ];
 
 /** Screens that cover the tab bar and enter from the bottom. */
@@ -54,4 +64,5 @@ export const FORM_SCREENS = [
   defineScreen('DeleteAccount', DeleteAccountScreen, 'delete-account'),
   defineScreen('DictionaryEntryForm', DictionaryEntryFormScreen, 'food-form'),
   defineScreen('Report', ReportScreen, 'report/:targetType/:targetId'),
+  defineScreen('PostForm', PostFormScreen, 'post-form'),
 ];

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '@/components/ui/menu-row';
@@ -14,6 +15,11 @@ export function ActivityMenu() {
         icon={Bookmark}
         label={t('menu.savedProducts')}
         onPress={() => navigation.navigate('SavedProducts')}
+      />
+      <MenuRow
+        icon={PencilLine}
+        label={t('menu.myPosts')}
+        onPress={() => navigation.navigate('MyPosts')}
       />
     </SectionCard>
   );

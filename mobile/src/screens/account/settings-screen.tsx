@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import Ban from 'lucide-react-native/icons/ban';
 import Scale from 'lucide-react-native/icons/scale';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         </SectionCard>
         {isSignedIn && (
           <SectionCard>
+            <MenuRow
+              icon={Ban}
+              label={t('menu.blockedMembers')}
+              onPress={() => navigation.navigate('BlockedMembers')}
+            />
             <MenuRow
               icon={UserRoundX}
               label={t('deletion.title')}
