@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { ModeratorGate } from '@/components/auth/moderator-gate';
+import { CampaignForm } from '@/components/donations/campaign-form';
+import { StackHeader } from '@/components/ui/header';
+import { Column } from '@/components/ui/layout';
+import { QueryContent } from '@/components/ui/query-content';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
+import type { ScreenProps } from '@/constants/routes';
+import { useCampaign } from '@/lib/donations/use-campaigns';
+
+export function CampaignFormScreen({ route }: ScreenProps<'CampaignForm'>) {
+  const { t } = useTranslation('donations');
+  const campaignId = route.params?.campaignId;
+  const title = t(campaignId ? 'form.editTitle' : 'moderator.add');
+  return (
+    <Screen header={<StackHeader leading="close" title={title} />}>
+      <ModeratorGate>
+        {campaignId ? <StoredCampaignForm campaignId={campaignId} /> : <CampaignForm />}
+      </ModeratorGate>
+    </Screen>
+  );
+}
+
+function StoredCampaignForm({ campaignId }: { campaignId: string }) {
+  const skeleton = (
+    <Column gap="xl" padding="lg">
+      <Skeleton height={48} />
+      <Skeleton height={48} />
+      <Skeleton height={140} />
+    </Column>
+  );
+  return (
+    <QueryContent query={useCampaign(campaignId)} skeleton={skeleton}>
+      {(campaign) => <CampaignForm key={campaign.id} latestCampaign={campaign} />}
+    </QueryContent>
+  );
+}
