@@ -9,6 +9,7 @@ import { parseApiUrl } from '@/platform/api-url';
 import { deviceDependencies } from '@/platform/device-dependencies';
 
 import { adaptToBrowser } from './browser/browser-dependencies';
+import { StaticAdSlot } from './static-ad-slot';
 import { TestLogins } from './test-logins';
 
 // A phone reaches the dev API on the host that serves its bundle.
@@ -17,6 +18,7 @@ const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? '127.0.0.1';
 const phoneDependencies: Dependencies = {
   ...deviceDependencies,
   apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL || `http://${metroHost}:8000`),
+  AdSlot: StaticAdSlot,
   SignInFooter: TestLogins,
 };
 

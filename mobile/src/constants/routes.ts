@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** Screens shown above the tab bar. Every tab's stack can open each of them. */
 export type TabStackParamList = {
   Home: undefined;
+  Search: undefined;
   Notifications: undefined;
   Recommendations: undefined;
 
@@ -62,6 +63,7 @@ export type FullScreenParamList = {
   Trial: { eventId: string };
 
   Campaign: { campaignId: string };
+  CampaignForm: { campaignId: string } | undefined;
 
   CatalogueRequestForm: {
     type: 'newProduct' | 'ingredient' | 'correction';

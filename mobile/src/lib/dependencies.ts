@@ -47,6 +47,8 @@ export interface Dependencies {
   openSystemSettings: () => Promise<void>;
   /** A modal picker that is open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** One banner, as wide as its parent. Only Home renders it. */
+  AdSlot: ComponentType;
   /** Rendered under the email form of Sign-in. */
   SignInFooter?: ComponentType<{ onSignIn: (result: SignInResult) => Promise<void> }>;
 }

@@ -14,7 +14,15 @@ import { DictionaryEntryFormScreen } from '@/screens/dictionary/dictionary-entry
 import { DictionaryEntryScreen } from '@/screens/dictionary/dictionary-entry-screen';
 import { DictionaryScreen } from '@/screens/dictionary/dictionary-screen';
 import { ModeratorDictionaryScreen } from '@/screens/dictionary/moderator-dictionary-screen';
+import { CampaignFormScreen } from '@/screens/donations/campaign-form-screen';
+import { CampaignScreen } from '@/screens/donations/campaign-screen';
+import { CampaignsScreen } from '@/screens/donations/campaigns-screen';
+import { ModeratorCampaignsScreen } from '@/screens/donations/moderator-campaigns-screen';
+import { HomeScreen } from '@/screens/home/home-screen';
+import { SearchScreen } from '@/screens/home/search-screen';
+import { NotificationsScreen } from '@/screens/notifications/notifications-screen';
 import { PetFormScreen } from '@/screens/pets/pet-form-screen';
+import { PointsScreen } from '@/screens/points/points-screen';
 import { CatalogueScreen } from '@/screens/products/catalogue-screen';
 import { CompareScreen } from '@/screens/products/compare-screen';
 import { ProductScreen } from '@/screens/products/product-screen';
@@ -26,7 +34,12 @@ import { defineScreen, type ScreenDefinition } from './define-screen';
 
 /** Screens that keep the tab bar. Any stack can open them; a deep link uses the tab given here. */
 export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
-  Home: [],
+  Home: [
+    defineScreen('Home', HomeScreen, ''),
+    defineScreen('Search', SearchScreen, 'search'),
+    defineScreen('Notifications', NotificationsScreen, 'notifications'),
+    defineScreen('Campaigns', CampaignsScreen, 'campaigns'),
+  ],
   Catalogue: [
     defineScreen('Catalogue', CatalogueScreen, 'products'),
     defineScreen('Compare', CompareScreen, 'compare'),
@@ -41,8 +54,10 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
   ],
   MyPage: [
     defineScreen('MyPage', MyPageScreen, 'me'),
+    defineScreen('Points', PointsScreen, 'points'),
     defineScreen('SavedProducts', SavedProductsScreen, 'saved-products'),
     defineScreen('Settings', SettingsScreen, 'settings'),
+    defineScreen('ModeratorCampaigns', ModeratorCampaignsScreen, 'moderator/campaigns'),
     defineScreen('ModeratorDictionary', ModeratorDictionaryScreen, 'moderator/food-guide'),
     defineScreen('BlockedMembers', BlockedMembersScreen, 'blocked-members'),
     defineScreen('MyPosts', MyPostsScreen, 'my-posts'),
@@ -52,6 +67,7 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
 /** Screens that cover the tab bar. */
 export const FULL_SCREENS = [
   defineScreen('Product', ProductScreen, 'products/:productId'),
+  defineScreen('Campaign', CampaignScreen, 'campaigns/:campaignId'),
   defineScreen('Licenses', LicensesScreen, 'licenses'),
   defineScreen('Post', PostScreen, 'posts/:postId'),
 ];
@@ -63,6 +79,7 @@ export const FORM_SCREENS = [
   defineScreen('PetForm', PetFormScreen, 'pet-form'),
   defineScreen('DeleteAccount', DeleteAccountScreen, 'delete-account'),
   defineScreen('DictionaryEntryForm', DictionaryEntryFormScreen, 'food-form'),
+  defineScreen('CampaignForm', CampaignFormScreen, 'campaign-form'),
   defineScreen('Report', ReportScreen, 'report/:targetType/:targetId'),
   defineScreen('PostForm', PostFormScreen, 'post-form'),
 ];

@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 
 import type { Dependencies } from '@/lib/dependencies';
 
+import { AdSlot } from './ad-slot';
 import { DatePicker } from './date-picker';
 import { photoPicker } from './photo-picker';
 import { photoStorage } from './photo-storage';
@@ -13,4 +14,5 @@ export const deviceDependencies: Omit<Dependencies, 'apiUrl'> = {
   photoStorage,
   openSystemSettings: openSettings,
   DatePicker,
+  AdSlot,
 };

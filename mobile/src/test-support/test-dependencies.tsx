@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import type { DatePickerProps, Dependencies } from '@/lib/dependencies';
+import { AdSlot } from '@/platform/ad-slot';
 
 let storedToken: string | null = null;
 const storedFileNames = new Set<string>();
@@ -35,4 +36,5 @@ export const testDependencies = {
   },
   openSystemSettings: jest.fn(async () => undefined),
   DatePicker,
+  AdSlot,
 } satisfies Dependencies;

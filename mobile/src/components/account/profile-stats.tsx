@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { StatRow } from '@/components/ui/stat-row';
-import { getPointSummaryOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
-import { PERSIST_PRIVATE } from '@/lib/query/persistence';
+import { usePointSummary } from '@/lib/points/use-points';
 import { formatNumber } from '@/lib/text/format-number';
 
 function formatStat(value: number | undefined): string {
@@ -12,12 +11,21 @@ function formatStat(value: number | undefined): string {
 
 export function ProfileStats() {
   const { t } = useTranslation('account');
-  const { data: pointSummary } = useQuery({ ...getPointSummaryOptions(), ...PERSIST_PRIVATE });
+  const navigation = useNavigation();
+  const { data: pointSummary } = usePointSummary();
   return (
     <StatRow
       stats={[
-        { label: t('stats.points'), value: formatStat(pointSummary?.balance) },
-        { label: t('stats.donated'), value: formatStat(pointSummary?.donatedPoints) },
+        {
+          label: t('stats.points'),
+          value: formatStat(pointSummary?.balance),
+          onPress: () => navigation.navigate('Points'),
+        },
+        {
+          label: t('stats.donated'),
+          value: formatStat(pointSummary?.donatedPoints),
+          onPress: () => navigation.navigate('Campaigns'),
+        },
       ]}
     />
   );

@@ -23,6 +23,11 @@ export function invalidateOperations(operationNames: readonly OperationName[]): 
   }
 }
 
+/** Pull-to-refresh for a screen whose sections run their own queries. */
+export function refetchActiveQueries(): Promise<void> {
+  return queryClient.refetchQueries({ type: 'active' });
+}
+
 export function refetchOnForeground(): void {
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (status) =>

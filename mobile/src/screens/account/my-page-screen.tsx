@@ -5,6 +5,7 @@ import { ActivityMenu } from '@/components/account/activity-menu';
 import { GuestCard } from '@/components/account/guest-card';
 import { ProfileCard } from '@/components/account/profile-card';
 import { SettingsMenu } from '@/components/account/settings-menu';
+import { NotificationBell } from '@/components/notifications/notification-bell';
 import { MyPetsCard } from '@/components/pets/my-pets-card';
 import { TabHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
@@ -12,21 +13,20 @@ import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import type { ScreenProps } from '@/constants/routes';
 import { useIsSignedIn } from '@/lib/auth/session-store';
-import { queryClient } from '@/lib/query/query-client';
-
-function refetchActiveQueries(): Promise<void> {
-  return queryClient.refetchQueries({ type: 'active' });
-}
+import { refetchActiveQueries } from '@/lib/query/query-client';
 
 export function MyPageScreen({ navigation }: ScreenProps<'MyPage'>) {
   const { t } = useTranslation(['account', 'common']);
   const isSignedIn = useIsSignedIn();
   const headerActions = (
-    <IconButton
-      icon={Settings}
-      label={t('settings.open')}
-      onPress={() => navigation.navigate('Settings')}
-    />
+    <>
+      <NotificationBell />
+      <IconButton
+        icon={Settings}
+        label={t('settings.open')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
   );
   return (
     <Screen

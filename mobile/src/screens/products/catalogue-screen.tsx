@@ -1,13 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { CatalogueEmptyState } from '@/components/catalogue/catalogue-empty-state';
 import { CatalogueHeader } from '@/components/catalogue/catalogue-header';
 import { FilterBar } from '@/components/catalogue/filter-bar';
 import { RecentSearches } from '@/components/catalogue/recent-searches';
+import { useSearchResultRenderer } from '@/components/catalogue/use-search-result-renderer';
 import { ViewedProductsList } from '@/components/catalogue/viewed-products-list';
-import { ProductCard, ProductCardSkeleton } from '@/components/products/product-card';
+import { ProductCardSkeleton } from '@/components/products/product-card';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
@@ -16,7 +17,6 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
 import { useSelectedPet } from '@/lib/pets/use-selected-pet';
 import { buildProductSearch, DEFAULT_FILTERS } from '@/lib/products/catalogue-filters';
-import { recordSearch } from '@/lib/products/recent-searches-store';
 import { useProductSearch } from '@/lib/products/use-product-search';
 
 export function CatalogueScreen({ route: { params } }: ScreenProps<'Catalogue'>) {
@@ -43,17 +43,7 @@ export function CatalogueScreen({ route: { params } }: ScreenProps<'Catalogue'>)
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, filters]);
 
-  // Cards read the query through a ref, so that a new query does not re-render them.
-  const queryRef = useRef(query);
-  useEffect(() => {
-    queryRef.current = query;
-  }, [query]);
-  const recordQuery = useCallback(() => recordSearch(queryRef.current), []);
-  const renderProduct = useCallback(
-    ({ item }: { item: ProductSummary }) => <ProductCard product={item} onOpen={recordQuery} />,
-    [recordQuery],
-  );
-
+  const renderProduct = useSearchResultRenderer(query);
   const filterProps = { filters, onFiltersChange: setFilters };
   return (
     <Screen
