@@ -6,6 +6,7 @@ from dev.sample_data.context import SampleContext
 from dev.sample_data.members import load_members
 from dev.sample_data.products.loading import load_products
 from dev.sample_data.reviews.loading import load_reviews
+from dev.sample_data.trials import load_trials
 from sniffwell.core.dependencies import Dependencies
 from sniffwell.users.models import User
 
@@ -14,6 +15,7 @@ LOADING_STEPS = [
     load_members,
     load_products,
     load_reviews,
+    load_trials,
 ]
 
 

@@ -61,6 +61,10 @@ export type FullScreenParamList = {
   Report: { targetType: 'review' | 'post' | 'comment'; targetId: string };
 
   Trial: { eventId: string };
+  TrialApplicationForm: { eventId: string };
+  DeliveryAddressForm: { eventId: string };
+  ModeratorTrial: { eventId: string };
+  TrialEventForm: { eventId: string } | undefined;
 
   Campaign: { campaignId: string };
   CampaignForm: { campaignId: string } | undefined;

@@ -29,6 +29,14 @@ import { ProductScreen } from '@/screens/products/product-screen';
 import { SavedProductsScreen } from '@/screens/products/saved-products-screen';
 import { BlockedMembersScreen } from '@/screens/reports/blocked-members-screen';
 import { ReportScreen } from '@/screens/reports/report-screen';
+import { TrialsScreen } from '@/screens/trials/trials-screen';
+import { MyTrialsScreen } from '@/screens/trials/my-trials-screen';
+import { ModeratorTrialsScreen } from '@/screens/trials/moderator-trials-screen';
+import { TrialScreen } from '@/screens/trials/trial-screen';
+import { ModeratorTrialScreen } from '@/screens/trials/moderator-trial-screen';
+import { TrialApplicationFormScreen } from '@/screens/trials/trial-application-form-screen';
+import { DeliveryAddressFormScreen } from '@/screens/trials/delivery-address-form-screen';
+import { TrialEventFormScreen } from '@/screens/trials/trial-event-form-screen';
 
 import { defineScreen, type ScreenDefinition } from './define-screen';
 
@@ -39,6 +47,7 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
     defineScreen('Search', SearchScreen, 'search'),
     defineScreen('Notifications', NotificationsScreen, 'notifications'),
     defineScreen('Campaigns', CampaignsScreen, 'campaigns'),
+    defineScreen('Trials', TrialsScreen, 'trials'),
   ],
   Catalogue: [
     defineScreen('Catalogue', CatalogueScreen, 'products'),
@@ -61,6 +70,8 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
     defineScreen('ModeratorDictionary', ModeratorDictionaryScreen, 'moderator/food-guide'),
     defineScreen('BlockedMembers', BlockedMembersScreen, 'blocked-members'),
     defineScreen('MyPosts', MyPostsScreen, 'my-posts'),
+    defineScreen('MyTrials', MyTrialsScreen, 'my-trials'),
+    defineScreen('ModeratorTrials', ModeratorTrialsScreen, 'moderator/trials'),
   ],
 };
 
@@ -70,6 +81,8 @@ export const FULL_SCREENS = [
   defineScreen('Campaign', CampaignScreen, 'campaigns/:campaignId'),
   defineScreen('Licenses', LicensesScreen, 'licenses'),
   defineScreen('Post', PostScreen, 'posts/:postId'),
+  defineScreen('Trial', TrialScreen, 'trials/:eventId'),
+  defineScreen('ModeratorTrial', ModeratorTrialScreen, 'moderator/trials/:eventId'),
 ];
 
 /** Screens that cover the tab bar and enter from the bottom. */
@@ -82,4 +95,11 @@ export const FORM_SCREENS = [
   defineScreen('CampaignForm', CampaignFormScreen, 'campaign-form'),
   defineScreen('Report', ReportScreen, 'report/:targetType/:targetId'),
   defineScreen('PostForm', PostFormScreen, 'post-form'),
+  defineScreen('TrialApplicationForm', TrialApplicationFormScreen, 'trials/:eventId/apply'),
+  defineScreen(
+    'DeliveryAddressForm',
+    DeliveryAddressFormScreen,
+    'trials/:eventId/delivery-address',
+  ),
+  defineScreen('TrialEventForm', TrialEventFormScreen, 'trial-form'),
 ];

@@ -3,6 +3,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 
+import { MyTrialsMenuRow } from '@/components/trials/my-trials-menu-row';
 import { MenuRow } from '@/components/ui/menu-row';
 import { SectionCard } from '@/components/ui/section-card';
 
@@ -11,6 +12,7 @@ export function ActivityMenu() {
   const navigation = useNavigation();
   return (
     <SectionCard title={t('menu.activity')}>
+      <MyTrialsMenuRow />
       <MenuRow
         icon={Bookmark}
         label={t('menu.savedProducts')}

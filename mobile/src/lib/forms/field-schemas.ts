@@ -41,3 +41,15 @@ export function buildDecimalSchema(
       i18n.t('validation.outOfRange', range),
     );
 }
+
+/** A required whole number typed as text. */
+export function buildIntegerSchema(minimum: number, maximum: number): z.ZodType<number, string> {
+  const range = { minimum: formatNumber(minimum), maximum: formatNumber(maximum) };
+  const message = i18n.t('validation.outOfRange', range);
+  return z
+    .string()
+    .trim()
+    .regex(/^\d+$/, message)
+    .transform(Number)
+    .refine((value) => value >= minimum && value <= maximum, message);
+}
