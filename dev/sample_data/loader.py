@@ -2,9 +2,11 @@
 
 from sqlalchemy import select
 
+from dev.sample_data.community.loading import load_community
 from dev.sample_data.context import SampleContext
 from dev.sample_data.members import load_members
 from dev.sample_data.products.loading import load_products
+from dev.sample_data.reports import load_reports
 from dev.sample_data.reviews.loading import load_reviews
 from dev.sample_data.trials import load_trials
 from sniffwell.core.dependencies import Dependencies
@@ -15,6 +17,8 @@ LOADING_STEPS = [
     load_members,
     load_products,
     load_reviews,
+    load_community,
+    load_reports,
     load_trials,
 ]
 
