@@ -1,0 +1,75 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { addToComparison } from '@/lib/products/compare-store';
+import { buildAccount, buildPet } from '@/test-support/builders';
+import { mockApi } from '@/test-support/mock-api';
+import {
+  buildProductAllergen,
+  buildProductDetail,
+  buildProductPage,
+} from '@/test-support/product-builders';
+import { renderScreen } from '@/test-support/render-screen';
+
+const salmonKibble = buildProductDetail({
+  name: 'Salmon Kibble',
+  allergens: [buildProductAllergen()],
+});
+
+beforeEach(() => mockApi('GET /products/1', salmonKibble));
+
+it('adds a product from the picker', async () => {
+  mockApi('GET /products', buildProductPage([salmonKibble]));
+  await renderScreen('Compare');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Add a product' }));
+  await userEvent.press(await screen.findByText('Salmon Kibble'));
+
+  expect(await screen.findByLabelText('Remove Salmon Kibble')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Water removed', '26.7%', '46%'],
+  ['On the label', '24%', '41%'],
+  ['Per 100 kcal', '6.9 g', '11.8 g'],
+])(
+  'shows the values of the basis "%s"',
+  async (basisLabel, expectedProtein, expectedCarbohydrate) => {
+    addToComparison('1');
+    await renderScreen('Compare');
+
+    await userEvent.press(await screen.findByRole('radio', { name: basisLabel }));
+
+    expect(screen.getByLabelText('Protein')).toHaveTextContent(`Protein${expectedProtein}`);
+    expect(screen.getByLabelText('Carbs, about')).toHaveTextContent(
+      `Carbs, about${expectedCarbohydrate}`,
+    );
+  },
+);
+
+it('has a row for each allergen that the selected pet avoids', async () => {
+  mockApi('GET /pets', { items: [buildPet({ avoidedAllergens: ['chicken'] })] });
+  addToComparison('1');
+
+  await renderScreen('Compare', { account: buildAccount() });
+
+  expect(await screen.findByLabelText('Chicken')).toHaveTextContent('ChickenContainsChicken fat');
+});
+
+it('returns to the empty state when the last product is removed', async () => {
+  addToComparison('1');
+  await renderScreen('Compare');
+
+  await userEvent.press(await screen.findByLabelText('Remove Salmon Kibble'));
+
+  expect(screen.getByText('Compare foods side by side')).toBeOnTheScreen();
+});
+
+it('can be cleared when a product fails to load', async () => {
+  addToComparison('404');
+  await renderScreen('Compare');
+  await screen.findByText('We couldn’t load this');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Clear comparison' }));
+
+  expect(screen.getByText('Compare foods side by side')).toBeOnTheScreen();
+});
