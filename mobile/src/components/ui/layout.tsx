@@ -14,7 +14,7 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({
-  gap = 'none',
+  gap,
   padding,
   paddingHorizontal = padding,
   paddingVertical = padding,
@@ -25,7 +25,7 @@ export function Column({
   ...viewProps
 }: LayoutProps) {
   const layoutStyle: FlexStyle = {
-    gap: SPACING[gap],
+    gap: gap && SPACING[gap],
     paddingHorizontal: paddingHorizontal && SPACING[paddingHorizontal],
     paddingVertical: paddingVertical && SPACING[paddingVertical],
     alignItems: align,

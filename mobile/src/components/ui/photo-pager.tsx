@@ -11,8 +11,6 @@ import { PhotoViewer } from './photo-viewer';
 import { RemoteImage } from './remote-image';
 import { Touchable } from './touchable';
 
-const BLUR_RADIUS = 12;
-
 interface PhotoPagerProps {
   urls: string[];
   height: number;
@@ -39,16 +37,9 @@ export function PhotoPager({ urls, height }: PhotoPagerProps) {
             key={url}
             aria-label={t('photos.open', { number: index + 1, total: urls.length })}
             onPress={() => setViewerIndex(index)}
-            style={[styles.page, { width, height }]}
+            style={{ width, height }}
           >
-            {/* A blurred copy fills the margins, so that a photo of any shape is shown whole. */}
-            <RemoteImage
-              url={url}
-              blurRadius={BLUR_RADIUS}
-              fallback={false}
-              style={styles.blurredCopy}
-            />
-            <RemoteImage url={url} resolution="large" contentFit="contain" style={styles.photo} />
+            <PagerPhoto url={url} />
           </Touchable>
         ))}
       </ScrollView>
@@ -66,10 +57,21 @@ export function PhotoPager({ urls, height }: PhotoPagerProps) {
   );
 }
 
+/** Fills the page, unless the photo is a portrait, which cropping would cut in half. */
+function PagerPhoto({ url }: { url: string }) {
+  const [isPortrait, setIsPortrait] = useState(false);
+  return (
+    <RemoteImage
+      url={url}
+      resolution="large"
+      contentFit={isPortrait ? 'contain' : 'cover'}
+      onLoad={({ source }) => setIsPortrait(source.height > source.width)}
+      style={{ flex: 1 }}
+    />
+  );
+}
+
 const useStyles = createStyles((colors) => ({
-  page: { overflow: 'hidden' },
-  blurredCopy: { position: 'absolute', inset: -2 * BLUR_RADIUS },
-  photo: { flex: 1, backgroundColor: 'transparent' },
   dots: {
     position: 'absolute',
     bottom: SPACING.sm,

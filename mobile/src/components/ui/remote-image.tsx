@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
@@ -17,7 +17,7 @@ interface RemoteImageProps {
   style: StyleProp<ViewStyle>;
   resolution?: 'thumbnail' | 'large';
   contentFit?: 'cover' | 'contain';
-  blurRadius?: number;
+  onLoad?: ImageProps['onLoad'];
   /** Shown when the image fails to load. */
   fallback?: ReactNode;
 }
@@ -27,7 +27,7 @@ export function RemoteImage({
   style,
   resolution = 'thumbnail',
   contentFit = 'cover',
-  blurRadius,
+  onLoad,
   fallback,
 }: RemoteImageProps) {
   const styles = useStyles();
@@ -46,10 +46,11 @@ export function RemoteImage({
           placeholder={uri === thumbnailUri ? undefined : { uri: thumbnailUri }}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
-          blurRadius={blurRadius}
+
           cachePolicy="memory-disk"
           recyclingKey={url}
           transition={FADE_DURATION_MS}
+          onLoad={onLoad}
           onError={() => setFailedUris([...failedUris, uri])}
           style={styles.image}
         />

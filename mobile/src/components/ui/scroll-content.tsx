@@ -11,6 +11,8 @@ interface ScrollContentProps {
   padding?: SpacingName;
   /** Enables pull-to-refresh. */
   onRefresh?: () => Promise<unknown>;
+  /** A sticky child must not contain controls: Android drops presses inside it. */
+  stickyHeaderIndices?: number[];
 }
 
 /** The scrolling body of a screen that has no long list. */
@@ -19,6 +21,7 @@ export function ScrollContent({
   gap = 'lg',
   padding = 'lg',
   onRefresh,
+  stickyHeaderIndices,
 }: ScrollContentProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const refreshControl = useRefreshControl(onRefresh);
@@ -27,6 +30,7 @@ export function ScrollContent({
     <ScrollView
       ref={scrollViewRef}
       refreshControl={refreshControl}
+      stickyHeaderIndices={stickyHeaderIndices}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
