@@ -29,12 +29,9 @@ export const tabScreenElements = Object.values(TAB_SCREENS)
 
 export function Tabs() {
   const { t } = useTranslation();
-  const tabs = TABS.filter(({ rootName }) =>
-    TAB_SCREENS[rootName].some((screen) => screen.name === rootName),
-  );
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {tabs.map(({ rootName, TabIcon }) => (
+      {TABS.map(({ rootName, TabIcon }) => (
         <Tab.Screen
           key={rootName}
           name={`${rootName}Tab`}

@@ -1,7 +1,12 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, within } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function pressDialogButton(name: string): Promise<void> {
+  const dialog = await screen.findByTestId('confirm-dialog');
+  await userEvent.press(within(dialog).getByRole('button', { name }));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

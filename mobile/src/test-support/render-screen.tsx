@@ -5,12 +5,11 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import type { RootStackParamList } from '@/constants/routes';
 import { configureApiClient } from '@/lib/api/configure-client';
 import type { Account } from '@/lib/api/generated/types.gen';
-import { startSession } from '@/lib/auth/session';
 import { navigationRef } from '@/lib/navigation/navigation-ref';
 import { NavigationRoot } from '@/navigation/navigation-root';
 import { TAB_SCREENS } from '@/navigation/screens';
 
-import { mockApi } from './mock-api';
+import { signInAccount } from './session';
 import { testDependencies } from './test-dependencies';
 
 /** The route below the rendered screen. It sends no request. */
@@ -35,10 +34,7 @@ export async function renderScreen<Name extends keyof RootStackParamList>(
   { params, account }: RenderOptions<Name> = {},
 ): Promise<void> {
   configureApiClient(testDependencies.apiUrl);
-  if (account) {
-    mockApi('GET /me', account);
-    await startSession({ token: `token-${account.id}`, user: account, isNewUser: false });
-  }
+  if (account) await signInAccount(account);
   render(<NavigationRoot initialState={buildInitialState(name, params)} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
