@@ -22,7 +22,7 @@ export function buildCampaignFormSchema(storedEndsAt: string | undefined) {
     shelterDescription: buildTextSchema(1, CAMPAIGN_CHARACTER_LIMITS.shelterDescription),
     goalPoints: z
       .string()
-      .transform(Number)
+      .transform((text) => (/^\d+$/.test(text.trim()) ? Number(text) : NaN))
       .refine(
         isValidGoal,
         i18n.t('donations:form.invalidGoal', { step: DONATION_STEP, maximum: MAX_GOAL_POINTS }),

@@ -31,9 +31,13 @@ export function startLiveUpdates(apiUrl: string): () => void {
     timeoutId = setTimeout(synchronizeSocket);
   }
 
-  const unsubscribers = [useSessionStore, subscriptionStore, focusManager, onlineManager].map(
-    (source) => source.subscribe(scheduleSynchronization),
-  );
+  const unsubscribers = [
+    useSessionStore.subscribe(scheduleSynchronization),
+    subscriptionStore.subscribe(scheduleSynchronization),
+    onlineManager.subscribe(scheduleSynchronization),
+    // Not deferred, because Android pauses timers in the background.
+    focusManager.subscribe(synchronizeSocket),
+  ];
   scheduleSynchronization();
 
   return () => {
