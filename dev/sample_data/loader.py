@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from dev.sample_data.community.loading import load_community
 from dev.sample_data.context import SampleContext
+from dev.sample_data.donations import load_donations
 from dev.sample_data.members import load_members
 from dev.sample_data.products.loading import load_products
 from dev.sample_data.reports import load_reports
@@ -20,6 +21,7 @@ LOADING_STEPS = [
     load_community,
     load_reports,
     load_trials,
+    load_donations,
 ]
 
 
