@@ -42,6 +42,13 @@ export type TabStackParamList = {
   AuditLog: undefined;
 };
 
+export interface ReviewFilters {
+  keyword?: string;
+  rating?: number;
+  hasSameBreed?: boolean;
+  excludesSponsored?: boolean;
+}
+
 /** Screens that cover the tab bar: forms, and screens with a pinned action. */
 export type FullScreenParamList = {
   SignIn: undefined;
@@ -52,6 +59,7 @@ export type FullScreenParamList = {
   LegalDocument: { documentType: 'terms' | 'privacy' };
 
   Product: { productId: string };
+  ProductReviews: { productId: string } & ReviewFilters;
   ReviewForm: { productId: string };
 
   DictionaryEntryForm: { entryId: string } | undefined;

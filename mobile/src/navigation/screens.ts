@@ -27,8 +27,12 @@ import { CatalogueScreen } from '@/screens/products/catalogue-screen';
 import { CompareScreen } from '@/screens/products/compare-screen';
 import { ProductScreen } from '@/screens/products/product-screen';
 import { SavedProductsScreen } from '@/screens/products/saved-products-screen';
+import { RecommendationsScreen } from '@/screens/recommendations/recommendations-screen';
 import { BlockedMembersScreen } from '@/screens/reports/blocked-members-screen';
 import { ReportScreen } from '@/screens/reports/report-screen';
+import { MyReviewsScreen } from '@/screens/reviews/my-reviews-screen';
+import { ProductReviewsScreen } from '@/screens/reviews/product-reviews-screen';
+import { ReviewFormScreen } from '@/screens/reviews/review-form-screen';
 import { TrialsScreen } from '@/screens/trials/trials-screen';
 import { MyTrialsScreen } from '@/screens/trials/my-trials-screen';
 import { ModeratorTrialsScreen } from '@/screens/trials/moderator-trials-screen';
@@ -52,6 +56,7 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
   Catalogue: [
     defineScreen('Catalogue', CatalogueScreen, 'products'),
     defineScreen('Compare', CompareScreen, 'compare'),
+    defineScreen('Recommendations', RecommendationsScreen, 'recommendations'),
   ],
   Dictionary: [
     defineScreen('Dictionary', DictionaryScreen, 'food-guide'),
@@ -65,6 +70,7 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
     defineScreen('MyPage', MyPageScreen, 'me'),
     defineScreen('Points', PointsScreen, 'points'),
     defineScreen('SavedProducts', SavedProductsScreen, 'saved-products'),
+    defineScreen('MyReviews', MyReviewsScreen, 'my-reviews'),
     defineScreen('Settings', SettingsScreen, 'settings'),
     defineScreen('ModeratorCampaigns', ModeratorCampaignsScreen, 'moderator/campaigns'),
     defineScreen('ModeratorDictionary', ModeratorDictionaryScreen, 'moderator/food-guide'),
@@ -78,6 +84,7 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
 /** Screens that cover the tab bar. */
 export const FULL_SCREENS = [
   defineScreen('Product', ProductScreen, 'products/:productId'),
+  defineScreen('ProductReviews', ProductReviewsScreen, 'products/:productId/reviews'),
   defineScreen('Campaign', CampaignScreen, 'campaigns/:campaignId'),
   defineScreen('Licenses', LicensesScreen, 'licenses'),
   defineScreen('Post', PostScreen, 'posts/:postId'),
@@ -93,6 +100,7 @@ export const FORM_SCREENS = [
   defineScreen('DeleteAccount', DeleteAccountScreen, 'delete-account'),
   defineScreen('DictionaryEntryForm', DictionaryEntryFormScreen, 'food-form'),
   defineScreen('CampaignForm', CampaignFormScreen, 'campaign-form'),
+  defineScreen('ReviewForm', ReviewFormScreen, 'review-form/:productId'),
   defineScreen('Report', ReportScreen, 'report/:targetType/:targetId'),
   defineScreen('PostForm', PostFormScreen, 'post-form'),
   defineScreen('TrialApplicationForm', TrialApplicationFormScreen, 'trials/:eventId/apply'),

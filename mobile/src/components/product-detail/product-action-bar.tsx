@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
+import { WriteReviewButton } from '@/components/reviews/write-review-button';
 import { BottomBar } from '@/components/ui/bottom-bar';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
@@ -30,6 +31,7 @@ export function ProductActionBar({ product }: { product: ProductDetail }) {
             onPress={compareProduct}
           />
         )}
+        <WriteReviewButton product={product} />
       </Row>
     </BottomBar>
   );

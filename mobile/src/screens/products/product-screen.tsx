@@ -11,6 +11,7 @@ import {
   type Section,
   SectionedScrollView,
 } from '@/components/product-detail/sectioned-scroll-view';
+import { ProductReviewsSection } from '@/components/reviews/product-reviews-section';
 import { Divider } from '@/components/ui/divider';
 import { StackHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
@@ -22,6 +23,7 @@ import { i18n } from '@/lib/i18n/i18n';
 import { shareProduct } from '@/lib/products/share-product';
 import { getCachedProductSummary } from '@/lib/products/use-open-product';
 import { useProduct } from '@/lib/products/use-product';
+import { invalidateOperations } from '@/lib/query/query-client';
 
 export function ProductScreen({ route }: ScreenProps<'Product'>) {
   const { t } = useTranslation('products');
@@ -42,6 +44,11 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
     </>
   );
 
+  function refreshProduct(): Promise<unknown> {
+    invalidateOperations(['listProductReviews']);
+    return productQuery.refetch();
+  }
+
   return (
     <Screen header={<StackHeader actions={actions} />}>
       <SectionedScrollView
@@ -59,7 +66,7 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
           </>
         }
         sections={product ? buildSections(product) : []}
-        onRefresh={productQuery.refetch}
+        onRefresh={refreshProduct}
       />
       {product && <ProductActionBar product={product} />}
     </Screen>
@@ -79,6 +86,11 @@ function buildSections(product: ProductDetail): Section[] {
     value: 'rawMaterials',
     label: i18n.t('products:detail.rawMaterials'),
     content: <RawMaterialsSection product={product} />,
+  });
+  sections.push({
+    value: 'reviews',
+    label: i18n.t('reviews:title'),
+    content: <ProductReviewsSection product={product} />,
   });
   return sections;
 }

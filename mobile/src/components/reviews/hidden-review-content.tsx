@@ -1,0 +1,24 @@
+import { ProductRow } from '@/components/products/product-row';
+import { HiddenNotice } from '@/components/reports/hidden-notice';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import type { OwnReviewStatus, ProductSummary } from '@/lib/api/generated/types.gen';
+
+import { ReviewContent } from './review-content';
+import { ReviewMenu } from './review-menu';
+
+interface HiddenReviewContentProps {
+  product: ProductSummary;
+  status: OwnReviewStatus;
+}
+
+/** Replaces the form while moderation prevents editing the review or posting another. */
+export function HiddenReviewContent({ product, status }: HiddenReviewContentProps) {
+  const { review, hiddenReason } = status;
+  return (
+    <ScrollContent>
+      <ProductRow product={product} trailing={review && <ReviewMenu review={review} />} />
+      <HiddenNotice targetType="review" reason={hiddenReason} />
+      {review && <ReviewContent review={review} />}
+    </ScrollContent>
+  );
+}
