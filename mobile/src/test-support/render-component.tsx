@@ -2,13 +2,17 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
 
+import { i18n } from '@/lib/i18n/i18n';
 import { queryClient } from '@/lib/query/query-client';
 
 function Providers({ children }: { children: ReactNode }) {
   return (
     <QueryClientProvider client={queryClient}>
-      <NavigationContainer>{children}</NavigationContainer>
+      <I18nextProvider i18n={i18n}>
+        <NavigationContainer>{children}</NavigationContainer>
+      </I18nextProvider>
     </QueryClientProvider>
   );
 }

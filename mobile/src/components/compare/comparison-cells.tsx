@@ -1,10 +1,11 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ALLERGEN_TONES } from '@/components/products/allergen-badge';
 import { NUTRIENT_STATUS_STYLES } from '@/components/products/nutrient-status-styles';
 import { Badge } from '@/components/ui/badge';
-import { IconCircle } from '@/components/ui/icon-circle';
+import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
@@ -56,7 +57,7 @@ function VerdictMark({ status }: { status: NutrientStatus }) {
   if (status !== 'meets') return <Badge tone={tone} icon={icon} label={label} />;
   return (
     <View accessible role="img" aria-label={label}>
-      <IconCircle tone={tone} icon={icon} size={20} />
+      <Icon icon={CircleCheck} size={15} color="successFill" />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ProductImage } from '@/components/products/product-image';
 import { ProductTitle } from '@/components/products/product-title';
@@ -18,47 +19,68 @@ import { ComparisonRow } from './comparison-row';
 
 const IMAGE_HEIGHT = 112;
 
-interface ComparisonHeaderProps {
+interface ComparisonPhotosProps {
   products: ProductDetail[];
   onAddProduct: () => void;
 }
 
-export function ComparisonHeader({ products, onAddProduct }: ComparisonHeaderProps) {
+export function ComparisonPhotos({ products, onAddProduct }: ComparisonPhotosProps) {
   const { t } = useTranslation('products');
   const styles = useStyles();
   const openProduct = useOpenProduct();
   return (
-    <ComparisonRow
-      products={products}
-      renderCell={(product) => (
-        <>
-          <Touchable onPress={() => openProduct(product)} style={styles.product}>
-            <ProductImage product={product} size={IMAGE_HEIGHT} style={styles.image} />
-            <ProductTitle product={product} variant="label" numberOfLines={5} />
+    <View style={styles.photos}>
+      <ComparisonRow
+        products={products}
+        renderCell={(product) => (
+          <>
+            <Touchable aria-label={product.name} onPress={() => openProduct(product)}>
+              <ProductImage product={product} size={IMAGE_HEIGHT} style={styles.image} />
+            </Touchable>
+            <Touchable
+              aria-label={t('compare.remove', { name: product.name })}
+              onPress={() => removeFromComparison(product.id)}
+              style={styles.removeButton}
+            >
+              <IconCircle icon={X} size={26} tone="neutral" />
+            </Touchable>
+          </>
+        )}
+        emptyCell={
+          <Touchable onPress={onAddProduct} style={styles.addTile}>
+            <Icon icon={Plus} color="primary" />
+            <Text variant="hint" weight="semibold" color="primary" align="center">
+              {t('compare.addSecond')}
+            </Text>
           </Touchable>
-          <Touchable
-            aria-label={t('compare.remove', { name: product.name })}
-            onPress={() => removeFromComparison(product.id)}
-            style={styles.removeButton}
-          >
-            <IconCircle icon={X} size={26} tone="neutral" />
-          </Touchable>
-        </>
-      )}
-      emptyCell={
-        <Touchable onPress={onAddProduct} style={styles.addTile}>
-          <Icon icon={Plus} color="primary" />
-          <Text variant="hint" weight="semibold" color="primary" align="center">
-            {t('compare.addSecond')}
-          </Text>
-        </Touchable>
-      }
-    />
+        }
+      />
+    </View>
+  );
+}
+
+/** The column titles, which stay on screen while the table scrolls. */
+export function ComparisonTitles({ products }: { products: ProductDetail[] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.titles}>
+      <ComparisonRow
+        products={products}
+        renderCell={(product) => (
+          <ProductTitle product={product} variant="hint" numberOfLines={5} />
+        )}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  product: { gap: SPACING.sm },
+  photos: { marginBottom: -SPACING.md },
+  titles: {
+    borderBottomWidth: BORDER_WIDTH,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.background,
+  },
   image: { width: '100%' },
   removeButton: { position: 'absolute', right: 0, alignItems: 'flex-end', padding: SPACING.xs },
   addTile: {

@@ -15,17 +15,25 @@ export type Section = Option<string> & { content: ReactNode };
 interface SectionedScrollViewProps {
   header: ReactNode;
   sections: Section[];
+  /** True once the header has scrolled out of view. */
+  areTabsPinned: boolean;
+  onTabsPinnedChange: (areTabsPinned: boolean) => void;
   onRefresh: () => Promise<unknown>;
 }
 
 /** One long page with tabs that scroll to its sections and follow the scroll position. */
-export function SectionedScrollView({ header, sections, onRefresh }: SectionedScrollViewProps) {
+export function SectionedScrollView({
+  header,
+  sections,
+  areTabsPinned,
+  onTabsPinnedChange,
+  onRefresh,
+}: SectionedScrollViewProps) {
   const refreshControl = useRefreshControl(onRefresh);
   const scrollViewRef = useRef<ScrollView>(null);
   const headerHeight = useRef(0);
   const sectionHeights = useRef(new Map<string, number>());
   const [currentValue, setCurrentValue] = useState<string>();
-  const [areTabsPinned, setAreTabsPinned] = useState(false);
 
   /** The scroll offset at which the section starts directly below the pinned tabs. */
   function getSectionOffset(value: string): number {
@@ -46,7 +54,7 @@ export function SectionedScrollView({ header, sections, onRefresh }: SectionedSc
       ({ value }) => isAtEnd || getSectionOffset(value) <= activationOffset,
     );
     setCurrentValue(reachedSections.at(-1)?.value);
-    setAreTabsPinned(contentOffset.y >= headerHeight.current);
+    onTabsPinnedChange(contentOffset.y >= headerHeight.current);
   }
 
   function scrollToSection(value: string): void {

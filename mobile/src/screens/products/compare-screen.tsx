@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ComparisonHeader } from '@/components/compare/comparison-header';
+import { ComparisonPhotos, ComparisonTitles } from '@/components/compare/comparison-header';
 import { ComparisonSkeleton } from '@/components/compare/comparison-skeleton';
 import { ComparisonTable } from '@/components/compare/comparison-table';
 import { PetSwitcher } from '@/components/products/pet-switcher';
@@ -74,9 +74,17 @@ export function CompareScreen() {
       ) : (
         <QueryContent query={productsQuery} skeleton={<ComparisonSkeleton />}>
           {(products) => (
-            <ScrollContent padding="none" gap="sm" onRefresh={productsQuery.refetch}>
-              <ComparisonHeader products={products} onAddProduct={openPicker} />
-              <ChipGroup options={basisOptions} value={basis} onChange={setBasis} />
+            <ScrollContent
+              padding="none"
+              gap="none"
+              stickyHeaderIndices={[1]}
+              onRefresh={productsQuery.refetch}
+            >
+              <ComparisonPhotos products={products} onAddProduct={openPicker} />
+              <ComparisonTitles products={products} />
+              <Column paddingVertical="sm">
+                <ChipGroup options={basisOptions} value={basis} onChange={setBasis} />
+              </Column>
               <ComparisonTable products={products} basis={basis} />
               <Column gap="md" paddingHorizontal="lg">
                 <PetSwitcher />

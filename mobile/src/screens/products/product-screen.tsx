@@ -1,4 +1,5 @@
 import Share from 'lucide-react-native/icons/share-2';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NutritionSection } from '@/components/product-detail/nutrition-section';
@@ -31,6 +32,8 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
   const productQuery = useProduct(productId);
   const product = productQuery.data;
   const summary = product ?? getCachedProductSummary(productId);
+  const sections = useMemo(() => (product ? buildSections(product) : []), [product]);
+  const [areTabsPinned, setAreTabsPinned] = useState(false);
 
   const actions = summary && (
     <>
@@ -50,9 +53,10 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
   }
 
   return (
-    <Screen header={<StackHeader actions={actions} />}>
+    <Screen
+      header={<StackHeader title={areTabsPinned ? product?.name : undefined} actions={actions} />}
+    >
       <SectionedScrollView
-        key={productId}
         header={
           <>
             {summary && <ProductOverview product={summary} />}
@@ -65,7 +69,9 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
             </QueryContent>
           </>
         }
-        sections={product ? buildSections(product) : []}
+        sections={sections}
+        areTabsPinned={areTabsPinned}
+        onTabsPinnedChange={setAreTabsPinned}
         onRefresh={refreshProduct}
       />
       {product && <ProductActionBar product={product} />}
