@@ -22,8 +22,8 @@ from sniffwell.reviews.schemas import NewReviewFields
 from sniffwell.reviews.service import build_review
 from sniffwell.users.models import User
 
-# Indexes of the featured products that the established test login has reviewed.
-ESTABLISHED_MEMBER_PRODUCT_INDEXES = {5, 6, 8, 9, 11, 17, 19, 21, 22, 23, 24, 25, 28, 29}
+# The established test login reviews those of these products that suit one of its pets.
+LOGIN_PRODUCT_INDEXES = {5, 6, 8, 9, 11, 17, 19, *range(21, 42)}
 PHOTOGRAPHED_PRODUCT_COUNT = 8
 MAX_REVIEW_AGE_DAYS = 180
 SPONSORED_SHARE = 0.08
@@ -46,13 +46,13 @@ def load_reviews(context: SampleContext) -> None:
     for index, product in enumerate(context.products):
         random = Random(index)
         reviewer_share = _choose_reviewer_share(random, index)
-        if reviewer_share == 0:
+        if reviewer_share == 0 and index not in LOGIN_PRODUCT_INDEXES:
             continue
         candidates = [item for item in all_reviewers if _suits_pet(product, item.pet, today)]
         reviewers = random.sample(candidates, round(reviewer_share * len(candidates)))
-        if index in ESTABLISHED_MEMBER_PRODUCT_INDEXES:
-            pet = next(pet for pet in login.pets if _suits_pet(product, pet, today))
-            reviewers.insert(random.randint(0, len(reviewers)), Reviewer(login.user, pet))
+        login_pets = [pet for pet in login.pets if _suits_pet(product, pet, today)]
+        if index in LOGIN_PRODUCT_INDEXES and login_pets:
+            reviewers.insert(random.randint(0, len(reviewers)), Reviewer(login.user, login_pets[0]))
         if reviewers:
             _store_reviews(context, product, _build_reviews(context, random, index, reviewers))
 

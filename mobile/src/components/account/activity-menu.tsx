@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 
 import { MyTrialsMenuRow } from '@/components/trials/my-trials-menu-row';
@@ -17,6 +18,11 @@ export function ActivityMenu() {
         icon={Bookmark}
         label={t('menu.savedProducts')}
         onPress={() => navigation.navigate('SavedProducts')}
+      />
+      <MenuRow
+        icon={Star}
+        label={t('menu.myReviews')}
+        onPress={() => navigation.navigate('MyReviews')}
       />
       <MenuRow
         icon={PencilLine}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatRow } from '@/components/ui/stat-row';
 import { usePointSummary } from '@/lib/points/use-points';
+import { useOwnReviewCount } from '@/lib/reviews/review-queries';
 import { formatNumber } from '@/lib/text/format-number';
 
 function formatStat(value: number | undefined): string {
@@ -13,6 +14,7 @@ export function ProfileStats() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const { data: pointSummary } = usePointSummary();
+  const reviewCount = useOwnReviewCount();
   return (
     <StatRow
       stats={[
@@ -20,6 +22,11 @@ export function ProfileStats() {
           label: t('stats.points'),
           value: formatStat(pointSummary?.balance),
           onPress: () => navigation.navigate('Points'),
+        },
+        {
+          label: t('stats.reviews'),
+          value: formatStat(reviewCount),
+          onPress: () => navigation.navigate('MyReviews'),
         },
         {
           label: t('stats.donated'),
