@@ -25,7 +25,7 @@ MAX_ROW_COUNT = 200_000
 HEADER_SEARCH_ROW_COUNT = 50
 
 DELIMITERS = ",;\t|"
-# With more candidates, detection mistakes short UTF-8 and cp1252 files for other code pages.
+# With more candidates, detection mistakes short cp1252 files for rarer code pages.
 DETECTED_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_32", "cp1252", "cp949"]
 
 RowReader = Callable[[], Iterator[SourceRow]]
@@ -81,12 +81,13 @@ def _list_dialects(path: Path, encoding: str | None) -> dict[str, RowReader]:
 
 
 def _detect_encoding(path: Path) -> str:
-    match = charset_normalizer.from_path(path, cp_isolation=DETECTED_ENCODINGS).best()
-    if match is None:
+    matches = charset_normalizer.from_path(path, cp_isolation=DETECTED_ENCODINGS)
+    if not matches:
         raise ImportFileError(
             f"cannot detect the encoding of {path.name}; pass --encoding, or save it as XLSX"
         )
-    return match.encoding
+    # The library can rank cp949 above utf_8 for a short file, although valid UTF-8 is conclusive.
+    return max(matches, key=lambda match: match.encoding == "utf_8").encoding
 
 
 def _find_header_row(readers: dict[str, RowReader]) -> tuple[str, SourceRow]:

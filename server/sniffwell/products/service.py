@@ -45,7 +45,7 @@ def lock_products(session: Session, product_ids: Iterable[int]) -> dict[int, Pro
     return lock_rows(session, Product, product_ids)
 
 
-def build_allergen_exclusion(allergens: Iterable[Allergen | str]) -> ColumnElement[bool]:
+def build_allergen_exclusion(allergens: Iterable[Allergen]) -> ColumnElement[bool]:
     """Build a condition that leaves out products that contain or may contain any of allergens."""
     return and_(true(), *(~Product.allergen_names.contains(f" {name} ") for name in allergens))
 

@@ -9,7 +9,7 @@ from collections import OrderedDict
 from collections.abc import Sequence
 from threading import Lock
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from sniffwell.core.pagination import PAGE_SIZE
@@ -23,6 +23,7 @@ SUMMARY_CACHE_SIZE = 10_000
 
 _INDEX_COLUMNS = [getattr(Product, name) for name in IndexedProduct._fields]
 _SUMMARY_COLUMNS = [getattr(Product, name) for name in ProductSummary.model_fields]
+_SELECT_SUMMARIES = select(*_SUMMARY_COLUMNS).where(Product.id.in_(bindparam("ids")))
 
 
 class _SummaryCache:
@@ -38,8 +39,8 @@ class _SummaryCache:
         with self._lock:
             summaries = {key.id: self._summaries[key] for key in keys if key in self._summaries}
         if missing_ids := [key.id for key in keys if key.id not in summaries]:
-            rows = session.execute(select(*_SUMMARY_COLUMNS).where(Product.id.in_(missing_ids)))
-            summaries |= {row.id: ProductSummary(**row._mapping) for row in rows}
+            rows = session.connection().execute(_SELECT_SUMMARIES, {"ids": missing_ids}).all()
+            summaries |= {row.id: ProductSummary.model_validate(row) for row in rows}
         with self._lock:
             for key in keys:
                 self._summaries[key] = summaries[key.id]

@@ -10,7 +10,7 @@ from sniffwell.products.search.bitmaps import build_bitmap, format_bitmap, list_
 
 TERM_CACHE_SIZE = 2048
 # Above this many changes, one sort is faster than moving each id.
-MAX_INCREMENTAL_UPDATE_COUNT = 200
+MAX_INCREMENTAL_UPDATE_COUNT = 2000
 # Up to this many matches, sorting them is faster than scanning the whole order.
 MAX_DIRECT_SORT_COUNT = 400
 
