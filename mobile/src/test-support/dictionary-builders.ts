@@ -28,3 +28,7 @@ export function buildDictionaryEntry(
     ...overrides,
   };
 }
+
+export function selectReferenceEntries(...keys: string[]): DictionaryEntryDetail[] {
+  return REFERENCE_ENTRIES.filter((entry) => keys.includes(entry.id));
+}

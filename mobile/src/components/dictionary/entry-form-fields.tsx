@@ -1,5 +1,6 @@
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ChipField } from '@/components/ui/chip-field';
 import { Field } from '@/components/ui/field';
@@ -42,13 +43,14 @@ export function EntryFormFields({
         autoCapitalize="none"
       />
       {VERDICT_FIELDS.map((field) => (
-        <ChipField
-          key={field}
-          control={control}
-          name={field}
-          label={t(`form.${field}`)}
-          options={verdictOptions}
-        />
+        <View key={field} role="radiogroup" aria-label={t(`form.${field}`)}>
+          <ChipField
+            control={control}
+            name={field}
+            label={t(`form.${field}`)}
+            options={verdictOptions}
+          />
+        </View>
       ))}
       <TextField
         control={control}
