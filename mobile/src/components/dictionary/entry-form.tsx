@@ -4,9 +4,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
+import { EditConflictNotice } from '@/components/ui/edit-conflict-notice';
 import { Form } from '@/components/ui/form';
-import { Notice } from '@/components/ui/notice';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { DictionaryEntryDetail } from '@/lib/api/generated/types.gen';
 import { confirmLessStrictVerdicts } from '@/lib/dictionary/confirm-less-strict';
@@ -56,19 +55,8 @@ export function EntryForm({ latestEntry }: { latestEntry?: DictionaryEntryDetail
       submitLabel={t('common:actions.save')}
       onSubmit={submitEntry}
       isSubmitDisabled={hasConflict}
-      secondaryAction={
-        hasConflict && (
-          <Button variant="secondary" label={t('form.conflictAction')} onPress={loadLatestEntry} />
-        )
-      }
+      secondaryAction={hasConflict && <EditConflictNotice onLoadLatest={loadLatestEntry} />}
     >
-      {hasConflict && (
-        <Notice
-          tone="caution"
-          title={t('form.conflictTitle')}
-          message={t('form.conflictMessage')}
-        />
-      )}
       <EntryFormFields control={form.control} />
     </Form>
   );

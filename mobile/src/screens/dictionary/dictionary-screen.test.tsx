@@ -8,6 +8,9 @@ import { getCurrentRoute, renderScreen, setOnline } from '@/test-support/render-
 
 const ENTRIES = selectReferenceEntries('banana', 'garlic', 'grape', 'ketchup', 'plain-bread');
 
+// The tab view and FlashList update from timers, which must fire inside `act`.
+jest.useFakeTimers();
+
 async function renderDictionary(query?: string) {
   mockApi('GET /dictionary', { items: ENTRIES });
   await renderScreen('Dictionary', { params: { query } });
