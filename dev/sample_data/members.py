@@ -7,13 +7,19 @@ from pathlib import Path
 from random import Random
 
 from dev.sample_data.context import SampleContext, SampleMember
-from dev.sample_data.logins import BARRED_MEMBER, ESTABLISHED_MEMBER, NEW_MEMBER, TEST_LOGINS
+from dev.sample_data.logins import (
+    BARRED_MEMBER,
+    ESTABLISHED_MEMBER,
+    MODERATOR,
+    NEW_MEMBER,
+    TEST_LOGINS,
+)
 from sniffwell.core.species import Species
 from sniffwell.ingredients.allergens import Allergen
 from sniffwell.pets.breeds import list_breeds
 from sniffwell.pets.schemas import PetFields
 from sniffwell.pets.service import create_pet
-from sniffwell.users.service import create_user
+from sniffwell.users.service import create_user, grant_moderator_role
 
 MEMBER_DATA = tomllib.loads(Path(__file__).with_suffix(".toml").read_text("utf-8"))
 MIN_MEMBER_COUNT = 60
@@ -83,6 +89,7 @@ def _load_test_logins(context: SampleContext, pet_factory: PetFactory) -> None:
             account_age=timedelta(days=0 if login is NEW_MEMBER else 400),
             pets=pets_by_login.get(login, []),
         )
+    grant_moderator_role(context.members_by_login[MODERATOR].user)
 
 
 def _create_member(
