@@ -7,6 +7,7 @@ test('food guide', async ({ page }) => {
   await page.goto('/food-guide');
   await captureScreen(page, 'food-guide');
   await page.getByRole('searchbox').fill('bread with garlic');
+  await expect(page.getByText('Eaten together?')).toBeVisible();
   await captureScreen(page, 'food-guide-matches');
   await page.getByRole('searchbox').fill('oatmeal rasin');
   await goOffline(page);

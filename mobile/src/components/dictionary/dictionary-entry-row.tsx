@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TouchableRow } from '@/components/ui/touchable-row';
 import { GUTTER, SPACING } from '@/constants/spacing';
@@ -37,14 +37,14 @@ export function DictionaryEntryRow({
     >
       <FoodIllustration illustrationKey={entry.illustration} size={48} />
       <Column fill gap="xs">
-        <Row wrap align="baseline" style={styles.title}>
+        <View style={styles.title}>
           <Text variant="row" style={styles.titlePart}>
             {entry.name}
           </Text>
           <Text variant="hint" color="textTertiary" style={styles.titlePart}>
             {entry.summary}
           </Text>
-        </Row>
+        </View>
         {matchedAlias ? (
           <Text variant="hint" color="textSecondary">
             {t('search.includesAlias', { alias: matchedAlias })}
@@ -59,6 +59,6 @@ export function DictionaryEntryRow({
 
 const styles = StyleSheet.create({
   row: { paddingLeft: GUTTER, paddingRight: SPACING.md, paddingVertical: SPACING.md },
-  title: { columnGap: SPACING.sm },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   titlePart: { flexShrink: 1 },
 });

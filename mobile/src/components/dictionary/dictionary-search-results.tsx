@@ -16,8 +16,8 @@ export function DictionarySearchResults({ query }: { query: string }) {
   return (
     <QueryContent query={searchQuery} skeleton={<SkeletonRow />}>
       {({ matches, suggestions }) => (
-        // The key returns each new search to the top, where the most dangerous match is.
-        <ScrollContent key={query} padding="none" gap="md" onRefresh={searchQuery.refetch}>
+        // The key scrolls back to the top when the most dangerous match changes.
+        <ScrollContent key={matches[0]?.id} padding="none" gap="md" onRefresh={searchQuery.refetch}>
           <SearchResultRows
             query={query}
             matches={matches}

@@ -1,5 +1,5 @@
 import Phone from 'lucide-react-native/icons/phone';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DictionaryList } from '@/components/dictionary/dictionary-list';
@@ -26,7 +26,7 @@ export function DictionaryScreen({ route: { params } }: ScreenProps<'Dictionary'
   const { t } = useTranslation('dictionary');
   const [isEmergencyVisible, setIsEmergencyVisible] = useState(false);
   const [criteria, setCriteria] = useState<Criteria>({ searchText: '', verdict: 'all' });
-  const query = useDeferredValue(criteria.searchText.trim());
+  const query = criteria.searchText.trim();
 
   const [appliedParams, setAppliedParams] = useState<typeof params>();
   if (params !== appliedParams) {
