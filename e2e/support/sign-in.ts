@@ -20,3 +20,14 @@ export async function enterEmailedCode(page: Page, email: string): Promise<void>
   const emails = await createApiClient().get<{ text: string }[]>(`/dev/mail?${query}`);
   await enterCodeFromText(page, emails.at(-1)?.text);
 }
+
+export async function signInWithCode(page: Page, email: string): Promise<void> {
+  await requestCode(page, email);
+  await enterEmailedCode(page, email);
+}
+
+export async function skipWelcomeSteps(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Skip for now' }).click();
+  await expect(page.getByText('Who do you shop for?')).toBeVisible();
+  await page.getByRole('button', { name: 'Skip for now' }).click();
+}

@@ -7,6 +7,7 @@ import { AvatarPicker } from '@/components/media/avatar-picker';
 import { Card } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
 import { Form } from '@/components/ui/form';
+import { Row } from '@/components/ui/layout';
 import { RowLabel } from '@/components/ui/row-label';
 import { TextField } from '@/components/ui/text-field';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -61,7 +62,9 @@ export function ProfileForm({ account, heading, onSaved, ...formProps }: Profile
         returnKeyType="done"
       />
       <Card variant="muted">
-        <RowLabel label={account.email} description={t('profile.emailHint')} />
+        <Row>
+          <RowLabel label={account.email} description={t('profile.emailHint')} />
+        </Row>
       </Card>
     </Form>
   );

@@ -9,6 +9,7 @@ import { Field } from '@/components/ui/field';
 import { Form } from '@/components/ui/form';
 import { Illustration } from '@/components/ui/illustration';
 import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
 import type { Focusable } from '@/components/ui/text-input';
 import { TextLink } from '@/components/ui/text-link';
 import { useSecondsUntil } from '@/hooks/use-seconds-until';
@@ -94,15 +95,17 @@ export function CodeForm({ sentCode, onResent, onChangeEmail, onVerified }: Code
         )}
       </Field>
       <Row wrap justify="space-between">
-        <TextLink
-          label={
-            secondsUntilResend > 0
-              ? t('code.resendIn', { time: formatCountdown(secondsUntilResend) })
-              : t('code.resend')
-          }
-          isDisabled={secondsUntilResend > 0 || resend.isPending}
-          onPress={resend.mutate}
-        />
+        {secondsUntilResend > 0 ? (
+          <Text variant="hint" color="textTertiary">
+            {t('code.resendIn', { time: formatCountdown(secondsUntilResend) })}
+          </Text>
+        ) : (
+          <TextLink
+            label={t('code.resend')}
+            isDisabled={resend.isPending}
+            onPress={resend.mutate}
+          />
+        )}
         <TextLink label={t('code.changeEmail')} onPress={onChangeEmail} />
       </Row>
     </Form>

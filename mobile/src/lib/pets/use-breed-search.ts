@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { listBreedsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
-import type { Species } from '@/lib/api/generated/types.gen';
+import type { BreedDetail, Species } from '@/lib/api/generated/types.gen';
 
 function foldText(text: string): string {
   return text
@@ -10,14 +10,20 @@ function foldText(text: string): string {
     .toLowerCase();
 }
 
-/** The breeds of `species` whose name contains every word of `searchText`. */
+function isNonPedigree({ name }: BreedDetail): boolean {
+  return /^(Mixed|Domestic)\b/.test(name);
+}
+
+/** The breeds whose name contains every word of `searchText`, with the commonest choices first. */
 export function useBreedSearch(species: Species, searchText: string) {
   const words = foldText(searchText).split(/\s+/);
   return useQuery({
     ...listBreedsOptions({ query: { species } }),
     staleTime: Infinity,
     select: ({ items }) => ({
-      items: items.filter(({ name }) => words.every((word) => foldText(name).includes(word))),
+      items: items
+        .filter(({ name }) => words.every((word) => foldText(name).includes(word)))
+        .sort((first, second) => Number(isNonPedigree(second)) - Number(isNonPedigree(first))),
     }),
   });
 }

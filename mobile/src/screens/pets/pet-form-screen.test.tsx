@@ -23,6 +23,7 @@ beforeEach(() => {
     items: [
       { id: '10', species: 'dog', name: 'Shiba Inu' },
       { id: '11', species: 'dog', name: 'Bichon Frisé' },
+      { id: '12', species: 'dog', name: 'Mixed' },
     ],
   });
 });
@@ -88,6 +89,14 @@ describe('adding a pet', () => {
 
     expect(await screen.findByRole('radio', { name: 'Bichon Frisé' })).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: 'Shiba Inu' })).not.toBeOnTheScreen();
+  });
+
+  it('lists Mixed first', async () => {
+    await renderScreen('PetForm', { account });
+    await pressButton(/^Breed,/);
+
+    const [firstBreed] = await screen.findAllByRole('radio', { name: /Shiba|Bichon|Mixed/ });
+    expect(firstBreed).toHaveTextContent('Mixed');
   });
 
   it('clears the breed when the species changes', async () => {

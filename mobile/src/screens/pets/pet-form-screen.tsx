@@ -11,11 +11,14 @@ import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
 import type { PetDetail } from '@/lib/api/generated/types.gen';
+import { zSpecies } from '@/lib/api/generated/zod.gen';
 import { usePets } from '@/lib/pets/use-pets';
 
 export function PetFormScreen({ route, navigation }: ScreenProps<'PetForm'>) {
   const { t } = useTranslation('pets');
-  const { petId, species } = route.params ?? {};
+  const petId = route.params?.petId;
+  // A deep link can carry any text.
+  const species = zSpecies.safeParse(route.params?.species).data;
   const petsQuery = usePets();
   return (
     <Screen

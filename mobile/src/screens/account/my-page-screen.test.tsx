@@ -1,0 +1,114 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { setWeightUnit } from '@/lib/pets/weight';
+import { buildAccount, buildPet } from '@/test-support/builders';
+import { fillField, pressButton, pressDialogButton } from '@/test-support/form-actions';
+import { getRequests, mockApi, mockApiError } from '@/test-support/mock-api';
+import { getCurrentRoute, renderScreen, setOnline } from '@/test-support/render-screen';
+import { testDependencies } from '@/test-support/test-dependencies';
+
+const account = buildAccount();
+
+beforeEach(() => {
+  setWeightUnit('kg');
+  mockApi('GET /pets', { items: [buildPet({ avoidedAllergens: ['chicken', 'egg'] })] });
+});
+
+describe('for a guest', () => {
+  beforeEach(() => renderScreen('MyPage'));
+
+  it('opens Sign-in', async () => {
+    await pressButton('Sign in');
+
+    expect(getCurrentRoute()?.name).toBe('SignIn');
+  });
+
+  it('reaches the licenses through Settings', async () => {
+    await pressButton('Settings');
+    await pressButton('Open-source licenses');
+
+    expect(await screen.findByText('@gorhom/bottom-sheet')).toBeOnTheScreen();
+  });
+});
+
+describe('for a member', () => {
+  beforeEach(() => renderScreen('MyPage', { account }));
+
+  it('shows what a pet avoids', async () => {
+    expect(await screen.findByText('Avoids chicken +1')).toBeOnTheScreen();
+  });
+
+  it('shows weights in the unit chosen in Settings', async () => {
+    await pressButton('Settings');
+    await userEvent.press(screen.getByRole('radio', { name: 'Pounds' }));
+    await pressButton('Back');
+
+    expect(await screen.findByText(/ · 22\.05 lb$/)).toBeOnTheScreen();
+  });
+
+  it('refuses to add a pet while offline', async () => {
+    setOnline(false);
+    await pressButton('Add');
+
+    expect(await screen.findByText('You’re offline. Reconnect to do this.')).toBeOnTheScreen();
+    expect(getCurrentRoute()?.name).toBe('MyPage');
+  });
+
+  it('shows a nickname clash inline', async () => {
+    mockApiError('PUT /me', 409, 'NICKNAME_TAKEN', 'nickname');
+    await pressButton(/Edit profile/);
+    await fillField('Nickname', 'Robin');
+    await pressButton('Save');
+
+    expect(await screen.findByText('That nickname is taken. Try another.')).toBeOnTheScreen();
+  });
+
+  it('revokes the token on sign-out', async () => {
+    await pressButton('Sign out');
+    await pressDialogButton('Sign out');
+
+    await screen.findByText('You’re signed out.');
+    expect(getRequests('POST /auth/sign-out')).toMatchObject([
+      { headers: { Authorization: 'Bearer token-1' } },
+    ]);
+  });
+});
+
+it('tells a suspended member why writing is unavailable', async () => {
+  await renderScreen('MyPage', { account: buildAccount({ suspended: true }) });
+
+  expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
+});
+
+describe('deleting the account', () => {
+  beforeEach(async () => {
+    mockApi('DELETE /me');
+    await renderScreen('DeleteAccount', { account });
+  });
+
+  async function deleteAccount() {
+    await pressButton('Delete my account');
+    await pressDialogButton('Delete');
+    await screen.findByText('Your account was deleted.');
+  }
+
+  it('requests deletion of the content when the checkbox is set', async () => {
+    await userEvent.press(screen.getByRole('checkbox'));
+    await deleteAccount();
+
+    expect(getRequests('DELETE /me')).toMatchObject([{ query: { deleteContent: 'true' } }]);
+  });
+
+  it('deletes the token', async () => {
+    await deleteAccount();
+
+    expect(await testDependencies.tokenStorage.readToken()).toBeNull();
+  });
+
+  it('sends nothing when the dialog is canceled', async () => {
+    await pressButton('Delete my account');
+    await pressDialogButton('Cancel');
+
+    expect(getRequests('DELETE /me')).toEqual([]);
+  });
+});
