@@ -11,6 +11,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { getDependencies, type PhotoSource } from '@/lib/dependencies';
 import { showErrorToast } from '@/lib/feedback/toast';
 import { savePickedPhoto } from '@/lib/media/local-photos';
+import { setPendingPick } from '@/lib/media/pending-pick';
 import { startUpload } from '@/lib/media/upload-photos';
 
 interface PhotoPickerOptions {
@@ -44,9 +45,10 @@ export function usePhotoPicker({ maxCount, onPicked, extraActions = [] }: PhotoP
 
   function selectSource(source: PhotoSource): void {
     setIsPicking(true);
-    addPhotos(source)
+    const pick = addPhotos(source)
       .catch(() => showErrorToast(t('pickFailed')))
       .finally(() => setIsPicking(false));
+    setPendingPick(pick);
   }
 
   const pickerElement = (

@@ -1,6 +1,7 @@
 import { type FieldPath, type FieldValues, get, type UseFormReturn } from 'react-hook-form';
 
 import { getErrorCode, getErrorFieldNames, getErrorMessage } from '@/lib/api/errors';
+import { waitForPendingPick } from '@/lib/media/pending-pick';
 
 // A second tap can arrive before the render that `isSubmitting` causes.
 const submittingControls = new WeakSet<object>();
@@ -13,6 +14,7 @@ export async function submitForm<Values extends FieldValues, Output>(
   if (submittingControls.has(form.control)) return;
   submittingControls.add(form.control);
   try {
+    await waitForPendingPick();
     await form.handleSubmit((values) => onSubmit(values))();
   } catch (error) {
     // A 401 opens Sign-in, after which its message would be wrong.

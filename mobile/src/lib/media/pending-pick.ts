@@ -1,0 +1,10 @@
+// Resizing continues after the picker closes. A form submitted meanwhile would lack the photos.
+let pendingPick: Promise<void> | undefined;
+
+export function setPendingPick(pick: Promise<void>): void {
+  pendingPick = pick;
+}
+
+export async function waitForPendingPick(): Promise<void> {
+  await pendingPick;
+}
