@@ -17,6 +17,7 @@ interface AnalysisTableProps {
 
 export function AnalysisTable({ analysis, dryMatterPercents }: AnalysisTableProps) {
   const { t } = useTranslation('products');
+  const hasDryMatterColumn = analysis.moisture !== null;
   if (NUTRIENTS.every((nutrient) => analysis[nutrient] === null)) {
     return (
       <Row>
@@ -33,9 +34,11 @@ export function AnalysisTable({ analysis, dryMatterPercents }: AnalysisTableProp
         <Text variant="caption" color="textTertiary" style={styles.cell}>
           {t('analysis.asFed')}
         </Text>
-        <Text variant="caption" color="textTertiary" style={styles.cell}>
-          {t('analysis.dryMatter')}
-        </Text>
+        {hasDryMatterColumn && (
+          <Text variant="caption" color="textTertiary" style={styles.cell}>
+            {t('analysis.dryMatter')}
+          </Text>
+        )}
       </Row>
       {NUTRIENTS.map((nutrient) => (
         <AnalysisRow
@@ -43,6 +46,7 @@ export function AnalysisTable({ analysis, dryMatterPercents }: AnalysisTableProp
           nutrient={nutrient}
           asFedPercent={analysis[nutrient]}
           dryMatterPercent={dryMatterPercents[nutrient]}
+          hasDryMatterColumn={hasDryMatterColumn}
         />
       ))}
     </View>
@@ -53,9 +57,15 @@ interface AnalysisRowProps {
   nutrient: Nutrient;
   asFedPercent: number | null;
   dryMatterPercent: number | null;
+  hasDryMatterColumn: boolean;
 }
 
-function AnalysisRow({ nutrient, asFedPercent, dryMatterPercent }: AnalysisRowProps) {
+function AnalysisRow({
+  nutrient,
+  asFedPercent,
+  dryMatterPercent,
+  hasDryMatterColumn,
+}: AnalysisRowProps) {
   const { t } = useTranslation('products');
   const asFedText = asFedPercent === null ? null : formatPercent(asFedPercent);
   const dryMatterText =
@@ -68,7 +78,9 @@ function AnalysisRow({ nutrient, asFedPercent, dryMatterPercent }: AnalysisRowPr
           {t(`nutrients.${nutrient}`)}
         </Text>
         <ValueCell text={asFedText} />
-        <ValueCell text={nutrient === 'moisture' ? NOT_APPLICABLE : dryMatterText} />
+        {hasDryMatterColumn && (
+          <ValueCell text={nutrient === 'moisture' ? NOT_APPLICABLE : dryMatterText} />
+        )}
       </Row>
     </>
   );

@@ -16,6 +16,7 @@ import { formatNumber } from '@/lib/text/format-number';
 
 const PHOTO_HEIGHT_RATIO = 0.78;
 const ILLUSTRATION_HEIGHT = 160;
+const LONG_NAME_LENGTH = 70;
 
 /** The top of the Product screen. It needs only a summary, so it renders before the detail loads. */
 export function ProductOverview({ product }: { product: ProductSummary }) {
@@ -23,6 +24,7 @@ export function ProductOverview({ product }: { product: ProductSummary }) {
   const { width } = useWindowDimensions();
   const pet = useSelectedPet();
   const { reviewCount } = product;
+  const isNameLong = product.name.length > LONG_NAME_LENGTH;
   return (
     <>
       {product.imageUrls.length > 0 ? (
@@ -44,7 +46,7 @@ export function ProductOverview({ product }: { product: ProductSummary }) {
               {product.brand}
             </Text>
           )}
-          <Text role="heading" variant="title" selectable>
+          <Text role="heading" variant={isNameLong ? 'section' : 'title'} selectable>
             {product.name}
           </Text>
           <Row gap="sm" paddingVertical="xs" wrap>

@@ -1,13 +1,17 @@
 import Info from 'lucide-react-native/icons/info';
+import { StyleSheet } from 'react-native';
 
 import { AllergenBadge } from '@/components/products/allergen-badge';
 import { Circle } from '@/components/ui/circle';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
-import { RowLabel } from '@/components/ui/row-label';
 import { Text } from '@/components/ui/text';
 import { TouchableRow } from '@/components/ui/touchable-row';
+import { SPACING } from '@/constants/spacing';
 import type { RawMaterialItem } from '@/lib/products/raw-material-items';
+
+/** A longer name is a bracketed list, such as a vitamin mix, and is set as running text. */
+const LONG_NAME_LENGTH = 80;
 
 interface RawMaterialRowProps {
   item: RawMaterialItem;
@@ -23,14 +27,25 @@ export function RawMaterialRow({ item, onExplain }: RawMaterialRowProps) {
           {item.position}
         </Text>
       </Circle>
-      <RowLabel variant="label" label={item.name} description={item.glossaryEntry?.role} />
-      {item.warnings.length > 0 && (
-        <Column gap="xs" align="flex-end">
+      <Column fill gap="xxs">
+        <Row gap="xs" wrap>
+          <Text
+            variant="label"
+            weight={item.name.length > LONG_NAME_LENGTH ? 'regular' : 'semibold'}
+            style={styles.name}
+          >
+            {item.name}
+          </Text>
           {item.warnings.map((warning) => (
             <AllergenBadge key={warning.allergen} warning={warning} />
           ))}
-        </Column>
-      )}
+        </Row>
+        {item.glossaryEntry && (
+          <Text variant="hint" color="textTertiary">
+            {item.glossaryEntry.role}
+          </Text>
+        )}
+      </Column>
     </>
   );
   return item.glossaryEntry ? (
@@ -44,3 +59,5 @@ export function RawMaterialRow({ item, onExplain }: RawMaterialRowProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1, marginRight: SPACING.xs } });

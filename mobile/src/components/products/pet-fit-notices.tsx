@@ -4,10 +4,14 @@ import { Notice } from '@/components/ui/notice';
 import type { AllergenStatus, PetDetail, ProductSummary } from '@/lib/api/generated/types.gen';
 import { findAvoidedAllergens, findMismatchedTarget } from '@/lib/products/pet-fit';
 import { formatAllergenList } from '@/lib/products/product-labels';
+import { truncateText } from '@/lib/text/truncate-text';
 
 import { ALLERGEN_TONES } from './allergen-badge';
 
 const STATUSES_BY_SEVERITY: AllergenStatus[] = ['contains', 'mayContain', 'unknown', 'notListed'];
+
+// A variety pack can have a single raw material of over 1,000 characters.
+const MAX_QUOTED_CHARACTER_COUNT = 100;
 
 interface PetFitProps {
   product: ProductSummary;
@@ -46,7 +50,7 @@ function AllergenNotice({ product, pet, status }: PetFitProps & { status: Allerg
   const lines = results.map(({ rawMaterial, rawMaterialIndex }) =>
     t(`allergenNotices.${status}.message`, {
       position: (rawMaterialIndex ?? 0) + 1,
-      ingredient: rawMaterial,
+      ingredient: truncateText(rawMaterial ?? '', MAX_QUOTED_CHARACTER_COUNT),
     }),
   );
   return (

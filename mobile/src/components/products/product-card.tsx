@@ -23,6 +23,9 @@ import { ProductTitle } from './product-title';
 import { RankBadge } from './rank-badge';
 
 const IMAGE_SIZE = 116;
+const ILLUSTRATION_SIZE = 76;
+// Retail names are long and often differ only in the pack size at their end.
+const MAX_NAME_LINE_COUNT = 5;
 
 interface ProductCardProps {
   product: ProductSummary;
@@ -44,6 +47,7 @@ export const ProductCard = memo(function ProductCard({
   const styles = useStyles();
   const openProduct = useOpenProduct();
   const warnings = findAllergenWarnings(product, useSelectedPet());
+  const hasPhoto = product.imageUrls.length > 0;
   const matchedRawMaterials = [...new Set(warnings.map((warning) => warning.rawMaterial))];
   return (
     <Touchable
@@ -54,10 +58,14 @@ export const ProductCard = memo(function ProductCard({
       }}
       style={styles.card}
     >
-      <ProductImage product={product} size={IMAGE_SIZE} style={styles.image} />
+      <ProductImage
+        product={product}
+        size={hasPhoto ? IMAGE_SIZE : ILLUSTRATION_SIZE}
+        style={[styles.image, hasPhoto && styles.photo]}
+      />
       {rank !== undefined && <RankBadge rank={rank} />}
       <Column fill gap="xs" padding="md" justify="center">
-        <ProductTitle product={product} numberOfLines={3} />
+        <ProductTitle product={product} numberOfLines={MAX_NAME_LINE_COUNT} />
         <ProductRating product={product} />
         {footnote ? (
           <Text variant="hint" color="primary">
@@ -114,5 +122,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.background,
   },
-  image: { width: '32%', height: 'auto', minHeight: IMAGE_SIZE, borderRadius: 0 },
+  image: { height: 'auto', borderRadius: 0 },
+  photo: { width: '32%', minHeight: IMAGE_SIZE },
 }));

@@ -19,7 +19,7 @@ export function ProductRow({ product, onPress, trailing }: ProductRowProps) {
     <>
       <ProductImage product={product} size={52} />
       <Column fill>
-        <ProductTitle product={product} />
+        <ProductTitle product={product} numberOfLines={3} />
       </Column>
       {trailing}
     </>

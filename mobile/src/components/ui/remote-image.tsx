@@ -1,6 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/hooks/create-styles';
@@ -32,6 +33,11 @@ export function RemoteImage({
 }: RemoteImageProps) {
   const styles = useStyles();
   const [failedUris, setFailedUris] = useState<string[]>([]);
+  useEffect(() => {
+    if (failedUris.length === 0) return;
+    return onlineManager.subscribe((isOnline) => isOnline && setFailedUris([]));
+  }, [failedUris]);
+
   const thumbnailUri = getThumbnailUrl(url);
   // Offline, the large image may be missing from the disk cache while its thumbnail is there.
   const candidateUris = resolution === 'large' ? [getMediaUrl(url), thumbnailUri] : [thumbnailUri];

@@ -143,6 +143,14 @@ describe('for the selected pet', () => {
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  it('quotes at most 100 characters of the matching raw material', async () => {
+    const allergens = [buildProductAllergen({ rawMaterial: 'x'.repeat(1000) })];
+
+    await renderProduct({ allergens }, [buildPet({ avoidedAllergens: ['chicken'] })]);
+
+    expect(await screen.findByText(`Ingredient 3 is “${'x'.repeat(100)}…”.`)).toBeOnTheScreen();
+  });
+
   it('warns about the species after switching to a cat', async () => {
     await renderProduct({}, [buildPet(), buildPet({ id: '2', name: 'Nabi', species: 'cat' })]);
 
