@@ -1,0 +1,41 @@
+import { pickDate } from './support/device';
+import { expect, test } from './support/fixtures';
+import { createPet, MEMBER_EMAIL } from './support/members';
+
+test('acceptance check 1: a new member’s three-year-old dog gets the adult ranking', async ({
+  page,
+  signIn,
+}) => {
+  await signIn();
+  await page.goto('/recommendations');
+  await page.getByRole('button', { name: 'Get picks for your own pet' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Bori');
+  await page.getByRole('button', { name: 'Breed,' }).click();
+  await page.getByRole('searchbox', { name: 'Search breeds' }).fill('Beagle');
+  await page.getByText('Beagle', { exact: true }).click();
+  await pickDate(page, 'Birth date', `${new Date().getFullYear() - 3}-01-01`);
+  await page.getByRole('button', { name: 'Add pet' }).click();
+
+  await page.getByRole('tab', { name: 'Age group' }).click();
+
+  await expect(page.getByRole('heading', { name: 'What adult dogs like' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /from \d+ adult dogs/ }).first()).toBeVisible();
+});
+
+test('a breed without reviews gets the top products for its species', async ({ page, signIn }) => {
+  await createPet(await signIn(), { species: 'cat' });
+
+  await page.goto('/recommendations');
+
+  await expect(page.getByText('Not enough data yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Top rated for cats' })).toBeVisible();
+});
+
+test('choosing another pet shows the ranking of its breed', async ({ page, signIn }) => {
+  await signIn(MEMBER_EMAIL);
+  await page.goto('/recommendations');
+
+  await page.getByRole('radio', { name: 'Nabi' }).click();
+
+  await expect(page.getByRole('heading', { name: 'What Domestic Shorthairs like' })).toBeVisible();
+});

@@ -1,0 +1,46 @@
+import { captureScreen } from '../support/capture';
+import { addPhoto } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import { createPet, MEMBER_EMAIL } from '../support/members';
+import { fillReviewForm } from '../support/reviews';
+
+test('product reviews', async ({ page, signIn }) => {
+  await signIn(MEMBER_EMAIL);
+  await page.goto('/products/1');
+  await expect(page.getByTestId('review-card')).toHaveCount(3);
+  await page.getByRole('checkbox', { name: /^coat / }).click();
+  await page.getByRole('heading', { name: 'Reviews' }).evaluate((heading) => {
+    heading.style.scrollMarginTop = '64px';
+    heading.scrollIntoView();
+  });
+  await captureScreen(page, 'product-reviews');
+  await page.goto('/products/1/reviews');
+  await captureScreen(page, 'review-list');
+});
+
+test('review form', async ({ page, signIn }) => {
+  await signIn(MEMBER_EMAIL);
+  await page.goto('/review-form/3');
+  await page.getByRole('button', { name: 'Post review' }).click();
+  await captureScreen(page, 'review-form-errors');
+  await fillReviewForm(page);
+  await addPhoto(page);
+  await expect(page.getByText('1/5')).toBeVisible();
+  await captureScreen(page, 'review-form');
+});
+
+test('my reviews and recommendations', async ({ page, signIn }) => {
+  await signIn(MEMBER_EMAIL);
+  await page.goto('/my-reviews');
+  await captureScreen(page, 'my-reviews');
+  await page.goto('/recommendations');
+  await captureScreen(page, 'recommendations');
+});
+
+test('recommendations without a ranking', async ({ page, signIn }) => {
+  await page.goto('/recommendations');
+  await captureScreen(page, 'recommendations-guest');
+  await createPet(await signIn(), { species: 'cat' });
+  await page.reload();
+  await captureScreen(page, 'recommendations-fallback');
+});

@@ -1,0 +1,58 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildAccount, buildPet } from '@/test-support/builders';
+import { pressButton } from '@/test-support/form-actions';
+import { getRequests, mockApi } from '@/test-support/mock-api';
+import { getCurrentRoute, renderScreen } from '@/test-support/render-screen';
+import { buildRecommendationList } from '@/test-support/review-builders';
+
+const ROUTE = 'GET /recommendations';
+const account = buildAccount();
+
+beforeEach(() => {
+  mockApi('GET /pets', { items: [buildPet()] });
+  mockApi(ROUTE, buildRecommendationList(null));
+});
+
+it('gives the reason for a ranked product', async () => {
+  mockApi(ROUTE, buildRecommendationList('breed'));
+
+  await renderScreen('Recommendations', { account });
+
+  expect(await screen.findByText('4.8 from 24 Shiba Inus')).toBeOnTheScreen();
+});
+
+it('requests the selected segment and category', async () => {
+  await renderScreen('Recommendations', { account });
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Age group' }));
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Snacks' }));
+
+  const expectedQuery = { petId: '1', segment: 'ageGroup', category: 'snack' };
+  await waitFor(() => expect(getRequests(ROUTE).at(-1)?.query).toEqual(expectedQuery));
+});
+
+it('says that data is lacking above the top products', async () => {
+  await renderScreen('Recommendations', { account });
+
+  expect(await screen.findByText('Not enough data yet')).toBeOnTheScreen();
+  expect(screen.getByText('Salmon & Sweet Potato Adult')).toBeOnTheScreen();
+});
+
+it('opens the pet form for a member with no pet', async () => {
+  mockApi('GET /pets', { items: [] });
+  await renderScreen('Recommendations', { account });
+
+  await pressButton(/Get picks for your own pet/);
+
+  expect(getCurrentRoute()?.name).toBe('PetForm');
+});
+
+it('lets a guest choose the species', async () => {
+  await renderScreen('Recommendations');
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Cats' }));
+
+  expect(await screen.findByText('Top rated for cats')).toBeOnTheScreen();
+  expect(getRequests(ROUTE).at(-1)?.query).toEqual({ species: 'cat' });
+});
