@@ -3,19 +3,16 @@ import type { Email } from 'postal-mime';
 import { STORAGE_KEYS } from '../dev/app/browser/storage-keys';
 import { setStorageOnNextLoad } from './support/device';
 import { test as baseTest, expect } from './support/fixtures';
-import {
-  PRODUCTION_API_URL,
-  startProductionApi,
-  startSmtpServer,
-} from './support/production-server';
+import { startProductionApi, startSmtpServer } from './support/production-server';
+import { SECOND_API_URL } from './support/second-api';
 import { enterCodeFromText, requestCode, skipWelcomeSteps } from './support/sign-in';
 
 const test = baseTest.extend<{ receivedEmails: Email[] }>({
   page: async ({ page }, use, testInfo) => {
     const stopApi = await startProductionApi(testInfo.outputPath('media'));
-    await setStorageOnNextLoad(page, { [STORAGE_KEYS.apiUrl]: PRODUCTION_API_URL });
+    await setStorageOnNextLoad(page, { [STORAGE_KEYS.apiUrl]: SECOND_API_URL });
     // The production API serves phones and sends no CORS headers; fulfilling a route adds them.
-    await page.route(`${PRODUCTION_API_URL}/**`, async (route) =>
+    await page.route(`${SECOND_API_URL}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );
     await use(page);

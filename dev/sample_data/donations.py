@@ -1,6 +1,5 @@
 """Campaigns, funded from the points that the earlier steps awarded."""
 
-import math
 import tomllib
 from datetime import timedelta
 from pathlib import Path
@@ -13,12 +12,11 @@ from dev.sample_data.logins import ESTABLISHED_MEMBER, MODERATOR
 from dev.sample_data.scene_pictures import SceneBackground, render_scene_picture
 from sniffwell.donations.editing import create_campaign
 from sniffwell.donations.models import Campaign
-from sniffwell.donations.schemas import CampaignFields, DonationFields
+from sniffwell.donations.schemas import DONATION_STEP, CampaignFields, DonationFields
 from sniffwell.donations.service import create_donation
 
 DONOR_COUNT_RANGE = (18, 32)
 DONATION_AMOUNTS = (100, 100, 100, 200, 200, 300, 500)
-GOAL_STEP = 500
 
 
 class SamplePicture(BaseModel):
@@ -71,13 +69,13 @@ def _create_sample_campaign(
     moderator = context.members_by_login[MODERATOR].user
     clock = context.dependencies.clock
     picture = render_scene_picture(**sample.picture.model_dump())
+    goal_step_count = round(raised_points / sample.funded_fraction / DONATION_STEP)
     fields = CampaignFields(
         title=sample.title,
         shelter_name=sample.shelter_name,
         shelter_description=sample.shelter_description,
         photo_url=context.upload_picture(picture, moderator.id),
-        goal_points=max(math.floor(raised_points / sample.funded_fraction / GOAL_STEP), 1)
-        * GOAL_STEP,
+        goal_points=max(goal_step_count, 1) * DONATION_STEP,
         ends_at=clock.get_day_start(clock.get_today()) + timedelta(sample.ends_in_days, hours=18),
     )
     start_clock = context.create_past_clock(timedelta(days=-sample.starts_in_days))

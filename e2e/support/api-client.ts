@@ -5,10 +5,10 @@ type SendRequest = <Result>(path: string, body?: object) => Promise<Result>;
 export type ApiClient = Record<'get' | 'post' | 'put' | 'delete', SendRequest>;
 
 /** Each method resolves to the parsed response body, and rejects on an error status. */
-export function createApiClient(token?: string): ApiClient {
+export function createApiClient(token?: string, apiUrl = API_URL): ApiClient {
   function bindMethod(method: string): SendRequest {
     return async (path, body) => {
-      const response = await fetch(API_URL + path, {
+      const response = await fetch(apiUrl + path, {
         method,
         headers: {
           'Content-Type': 'application/json',

@@ -11,7 +11,7 @@ export const PYTHON_PATH = path.join(ROOT_DIRECTORY, 'server/.venv/bin/python');
 export const PORTS = {
   api: FIRST_PORT,
   app: FIRST_PORT + 1,
-  productionApi: FIRST_PORT + 2,
+  secondApi: FIRST_PORT + 2,
   smtp: FIRST_PORT + 3,
 };
 

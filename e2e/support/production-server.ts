@@ -1,22 +1,18 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 
-import { expect } from '@playwright/test';
 import PostalMime, { type Email } from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
 import { getDatabaseUrl, PORTS, PYTHON_PATH, ROOT_DIRECTORY } from './environment';
-
-export const PRODUCTION_API_URL = `http://127.0.0.1:${PORTS.productionApi}`;
+import { startSecondApi, type StopServer } from './second-api';
 
 const CREATE_DATABASE_SCRIPT = `
 from dev.api.mysql import create_mysql_database, get_database_url
 create_mysql_database(get_database_url(), reset=True)
 `;
-
-type StopServer = () => Promise<unknown>;
 
 export async function startSmtpServer(onEmail: (email: Email) => void): Promise<StopServer> {
   const server = new SMTPServer({
@@ -49,20 +45,5 @@ export async function startProductionApi(mediaDirectory: string): Promise<StopSe
   execFileSync(PYTHON_PATH, ['-c', CREATE_DATABASE_SCRIPT], options);
   execFileSync(PYTHON_PATH, ['-m', 'sniffwell', 'migrate'], options);
 
-  const address = ['--host', '127.0.0.1', '--port', String(PORTS.productionApi)];
-  const server = spawn(PYTHON_PATH, ['-m', 'uvicorn', 'sniffwell.main:app', ...address], {
-    ...options,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-  const exit = once(server, 'exit');
-  try {
-    await expect(() => fetch(`${PRODUCTION_API_URL}/health`)).toPass({ timeout: 60_000 });
-  } catch (error) {
-    server.kill();
-    throw error;
-  }
-  return () => {
-    server.kill();
-    return exit;
-  };
+  return startSecondApi(['uvicorn', 'sniffwell.main:app'], env);
 }

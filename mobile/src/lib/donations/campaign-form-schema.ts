@@ -4,15 +4,11 @@ import { z } from 'zod';
 
 import { DONATION_STEP } from '@/constants/donations';
 import type { CampaignSummary } from '@/lib/api/generated/types.gen';
-import { buildTextSchema } from '@/lib/forms/field-schemas';
+import { buildIntegerSchema, buildTextSchema } from '@/lib/forms/field-schemas';
 import { i18n } from '@/lib/i18n/i18n';
 
 export const CAMPAIGN_CHARACTER_LIMITS = { title: 60, shelterName: 60, shelterDescription: 2000 };
 const MAX_GOAL_POINTS = 100_000_000;
-
-function isValidGoal(points: number): boolean {
-  return points >= DONATION_STEP && points <= MAX_GOAL_POINTS && points % DONATION_STEP === 0;
-}
 
 /** An ended campaign may keep `storedEndsAt`; any other end must be in the future. */
 export function buildCampaignFormSchema(storedEndsAt: string | undefined) {
@@ -20,13 +16,10 @@ export function buildCampaignFormSchema(storedEndsAt: string | undefined) {
     title: buildTextSchema(1, CAMPAIGN_CHARACTER_LIMITS.title),
     shelterName: buildTextSchema(1, CAMPAIGN_CHARACTER_LIMITS.shelterName),
     shelterDescription: buildTextSchema(1, CAMPAIGN_CHARACTER_LIMITS.shelterDescription),
-    goalPoints: z
-      .string()
-      .transform((text) => (/^\d+$/.test(text.trim()) ? Number(text) : NaN))
-      .refine(
-        isValidGoal,
-        i18n.t('donations:form.invalidGoal', { step: DONATION_STEP, maximum: MAX_GOAL_POINTS }),
-      ),
+    goalPoints: buildIntegerSchema(DONATION_STEP, MAX_GOAL_POINTS).refine(
+      (points) => points % DONATION_STEP === 0,
+      i18n.t('donations:form.invalidGoal', { step: DONATION_STEP }),
+    ),
     endsAt: z
       .string()
       .refine(

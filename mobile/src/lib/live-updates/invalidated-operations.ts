@@ -1,5 +1,6 @@
 import type { LiveUpdateType } from '@/lib/api/generated/types.gen';
 import type { OperationName } from '@/lib/query/query-client';
+import { TRIAL_OPERATIONS } from '@/lib/trials/trial-cache';
 
 /** The queries that each live update makes stale. */
 export const INVALIDATED_OPERATIONS: Record<LiveUpdateType, readonly OperationName[]> = {
@@ -7,7 +8,16 @@ export const INVALIDATED_OPERATIONS: Record<LiveUpdateType, readonly OperationNa
   postComments: ['getPost', 'listComments'],
   campaign: ['getCampaign', 'listCampaigns'],
   account: ['getAccount'],
-  notifications: ['countUnreadNotifications', 'listNotifications'],
+  // A notification also means that its subject has changed.
+  notifications: [
+    'countUnreadNotifications',
+    'listNotifications',
+    'listMyPosts',
+    'listOwnReviews',
+    ...TRIAL_OPERATIONS,
+    'getPost',
+    'listComments',
+  ],
   points: ['getAccount', 'getPointSummary', 'listPointEntries'],
   catalogueRequestQueue: [],
   inquiryQueue: [],

@@ -10,9 +10,10 @@ import {
   markNotificationRead,
 } from '@/lib/api/generated/sdk.gen';
 import { useIsSignedIn } from '@/lib/auth/session-store';
-import { INVALIDATED_OPERATIONS } from '@/lib/live-updates/invalidated-operations';
 import { usePagedQuery } from '@/lib/query/use-paged-query';
 import { useWriteMutation } from '@/lib/query/use-write-mutation';
+
+const INBOX_OPERATIONS = ['countUnreadNotifications', 'listNotifications'] as const;
 
 export function useNotifications() {
   return usePagedQuery({
@@ -30,13 +31,13 @@ export function useUnreadCount(): number {
 export function useMarkNotificationRead() {
   return useWriteMutation({
     sendRequest: (id: string) => markNotificationRead({ path: { id } }),
-    invalidates: INVALIDATED_OPERATIONS.notifications,
+    invalidates: INBOX_OPERATIONS,
   });
 }
 
 export function useMarkAllNotificationsRead() {
   return useWriteMutation({
     sendRequest: () => markAllNotificationsRead(),
-    invalidates: INVALIDATED_OPERATIONS.notifications,
+    invalidates: INBOX_OPERATIONS,
   });
 }

@@ -1,6 +1,9 @@
+import { RecentPostsSection } from '@/components/community/recent-posts-section';
 import { SearchButton } from '@/components/home/search-button';
 import { ShortcutRow } from '@/components/home/shortcut-row';
 import { NotificationBell } from '@/components/notifications/notification-bell';
+import { RecommendationsSection } from '@/components/recommendations/recommendations-section';
+import { WeeklyTrialsSection } from '@/components/trials/weekly-trials-section';
 import { TabHeader } from '@/components/ui/header';
 import { Column } from '@/components/ui/layout';
 import { Logo } from '@/components/ui/logo';
@@ -21,9 +24,12 @@ export function HomeScreen() {
           </Column>
           <ShortcutRow />
         </Column>
+        <WeeklyTrialsSection />
+        <RecommendationsSection />
         <Column paddingHorizontal="lg">
           <AdSlot />
         </Column>
+        <RecentPostsSection />
       </ScrollContent>
     </Screen>
   );

@@ -20,7 +20,7 @@ it('lists dictionary matches above products', async () => {
   await screen.findByText('Banana Biscuits');
 
   const titles = screen.getAllByRole('heading').map((heading) => heading.props.children);
-  expect([titles.at(0), titles.at(-1)]).toEqual(['Food guide', 'Products']);
+  expect([titles.at(0), titles.at(-1)]).toEqual(['Can they eat it?', 'Products']);
 });
 
 it('searches for a pressed example', async () => {
