@@ -6,12 +6,12 @@ from sniffwell.catalogue_import.tables import open_table
 
 
 @pytest.fixture
-def path(tmp_path):
+def file_path(tmp_path):
     return tmp_path / "products"
 
 
-def read_cells(path, encoding=None):
-    return [row.cells for row in open_table(path, encoding).read_rows()]
+def read_cells(file_path, encoding=None):
+    return [row.cells for row in open_table(file_path, encoding).read_rows()]
 
 
 def build_workbook(*worksheets):
@@ -24,10 +24,10 @@ def build_workbook(*worksheets):
 
 
 @pytest.mark.parametrize("delimiter", ",;\t|")
-def test_delimiter_is_detected_from_the_header(path, delimiter):
-    path.write_text(f'name{delimiter}brand\n"Duck, rice; peas"{delimiter}Tumble')
+def test_delimiter_is_detected_from_the_header(file_path, delimiter):
+    file_path.write_text(f'name{delimiter}brand\n"Duck, rice; peas"{delimiter}Tumble')
 
-    assert read_cells(path) == [["Duck, rice; peas", "Tumble"]]
+    assert read_cells(file_path) == [["Duck, rice; peas", "Tumble"]]
 
 
 @pytest.mark.parametrize(
@@ -40,32 +40,32 @@ def test_delimiter_is_detected_from_the_header(path, delimiter):
         ("cp949", ["닭가슴살 수제간식", "우리집"]),
     ],
 )
-def test_encoding_is_detected(path, encoding, cells):
-    path.write_text(f'"name",brand\n{",".join(cells)}\n', encoding=encoding)
+def test_encoding_is_detected(file_path, encoding, cells):
+    file_path.write_text(f'"name",brand\n{",".join(cells)}\n', encoding=encoding)
 
-    assert read_cells(path) == [cells]
+    assert read_cells(file_path) == [cells]
 
 
-def test_short_utf_8_file_is_not_mistaken_for_cp949(path):
-    path.write_text(
+def test_short_utf_8_file_is_not_mistaken_for_cp949(file_path):
+    file_path.write_text(
         "code;product_name;brands;Life Stage;ingredients;Crude Protein;Moisture;kcal/kg\n"
         "96385074;Duck Pâté;Tumble;Kitten;Duck (26,5%), rice;8,5% min;78% max;1.100",
         encoding="utf-8",
     )
 
-    assert read_cells(path)[0][1] == "Duck Pâté"
+    assert read_cells(file_path)[0][1] == "Duck Pâté"
 
 
-def test_explicit_encoding_replaces_detection(path):
-    path.write_text("name,brand\nŁosoś,Tumble", encoding="cp1250")
+def test_explicit_encoding_replaces_detection(file_path):
+    file_path.write_text("name,brand\nŁosoś,Tumble", encoding="cp1250")
 
-    assert read_cells(path, "cp1250") == [["Łosoś", "Tumble"]]
+    assert read_cells(file_path, "cp1250") == [["Łosoś", "Tumble"]]
 
 
-def test_row_numbers_count_title_and_empty_rows(path):
-    path.write_text('Spring range\n\nNAME,Brand\n"Two\nlines",A\n,\nDuck,B\n')
+def test_row_numbers_count_title_and_empty_rows(file_path):
+    file_path.write_text('Spring range\n\nNAME,Brand\n"Two\nlines",A\n,\nDuck,B\n')
 
-    assert [row.number for row in open_table(path).read_rows()] == [4, 6]
+    assert [row.number for row in open_table(file_path).read_rows()] == [4, 6]
 
 
 @pytest.mark.parametrize(
@@ -77,19 +77,19 @@ def test_row_numbers_count_title_and_empty_rows(path):
         (36000291452, "000000000000", "036000291452"),
     ],
 )
-def test_worksheet_number_is_read_as_displayed(path, value, number_format, expected_text):
+def test_worksheet_number_is_read_as_displayed(file_path, value, number_format, expected_text):
     workbook = build_workbook([["name", "brand"], [value]])
     workbook.worksheets[-1]["A2"].number_format = number_format
-    workbook.save(path)
+    workbook.save(file_path)
 
-    assert read_cells(path) == [[expected_text]]
+    assert read_cells(file_path) == [[expected_text]]
 
 
-def test_workbook_with_two_product_tables_is_refused(path):
-    build_workbook([["name", "brand"]], [["title", "barcode"]]).save(path)
+def test_workbook_with_two_product_tables_is_refused(file_path):
+    build_workbook([["name", "brand"]], [["title", "barcode"]]).save(file_path)
 
     with pytest.raises(ImportFileError, match="worksheet 'Sheet1' and worksheet 'Sheet2'"):
-        open_table(path)
+        open_table(file_path)
 
 
 @pytest.mark.parametrize(
@@ -100,23 +100,23 @@ def test_workbook_with_two_product_tables_is_refused(path):
         ("name,title,brand", "columns 'name' and 'title' both map to name"),
     ],
 )
-def test_unusable_header_is_refused(path, text, expected_message):
-    path.write_text(text)
+def test_unusable_header_is_refused(file_path, text, expected_message):
+    file_path.write_text(text)
 
     with pytest.raises(ImportFileError, match=expected_message):
-        open_table(path)
+        open_table(file_path)
 
 
-def test_more_than_200_000_rows_are_refused(path):
-    path.write_text("name,brand\n" + "a,b\n" * 200_001)
+def test_more_than_200_000_rows_are_refused(file_path):
+    file_path.write_text("name,brand\n" + "a,b\n" * 200_001)
 
     with pytest.raises(ImportFileError, match="row_count exceeds the limit of 200,000"):
-        open_table(path)
+        open_table(file_path)
 
 
-def test_more_than_100_megabytes_are_refused(path):
-    with path.open("wb") as file:
+def test_more_than_100_megabytes_are_refused(file_path):
+    with file_path.open("wb") as file:
         file.truncate(100 * 1024 * 1024 + 1)
 
     with pytest.raises(ImportFileError, match="file_bytes exceeds the limit"):
-        open_table(path)
+        open_table(file_path)
