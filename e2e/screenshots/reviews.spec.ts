@@ -20,7 +20,7 @@ test('product reviews', async ({ page, signIn }) => {
 
 test('review form', async ({ page, signIn }) => {
   await signIn(MEMBER_EMAIL);
-  await page.goto('/review-form/3');
+  await page.goto('/review-form/1');
   await page.getByRole('button', { name: 'Post review' }).click();
   await captureScreen(page, 'review-form-errors');
   await fillReviewForm(page);

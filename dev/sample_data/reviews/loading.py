@@ -29,7 +29,7 @@ MAX_REVIEW_AGE_DAYS = 180
 SPONSORED_SHARE = 0.08
 # Weights of ratings 1 to 5 for an excellent, a good and a mediocre product.
 RATING_WEIGHTS = [[1, 2, 4, 20, 73], [3, 5, 12, 35, 45], [18, 22, 28, 20, 12]]
-PET_EMOJIS = {Species.DOG: ["🐕", "🐩"], Species.CAT: ["🐈", "🐈‍⬛"]}
+PET_EMOJIS = {Species.DOG: ["🐕", "🦮"], Species.CAT: ["🐈", "🐈‍⬛"]}
 PROP_EMOJIS = {ProductCategory.FOOD: "🥣", ProductCategory.GROOMING: "🛁"}
 
 
@@ -96,7 +96,7 @@ def _build_reviews(
     is_featured = product_index < len(FEATURED_PRODUCTS)
     weights = RATING_WEIGHTS[product_index % 2] if is_featured else random.choice(RATING_WEIGHTS)
     text_generator = ReviewTextGenerator(random, product, len(reviewers))
-    ages_in_days = sorted(random.uniform(1, MAX_REVIEW_AGE_DAYS) for _ in reviewers)
+    ages_in_days = sorted(random.triangular(1, MAX_REVIEW_AGE_DAYS, 1) for _ in reviewers)
     reviews: list[Review] = []
     for reviewer, age_in_days in zip(reviewers, ages_in_days, strict=True):
         [rating] = random.choices(range(1, 6), weights)

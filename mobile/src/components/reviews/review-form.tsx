@@ -10,8 +10,6 @@ import { Form } from '@/components/ui/form';
 import { Notice } from '@/components/ui/notice';
 import { PickerField } from '@/components/ui/picker-field';
 import { RestoredDraftNotice } from '@/components/ui/restored-draft-notice';
-import { StarRatingInput } from '@/components/ui/star-rating';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { OwnReviewStatus, ProductSummary } from '@/lib/api/generated/types.gen';
@@ -28,6 +26,7 @@ import {
 import { getReviewDraftKey, useSaveReview } from '@/lib/reviews/review-mutations';
 import { useEligiblePets } from '@/lib/reviews/use-eligible-pets';
 
+import { RatingField } from './rating-field';
 import { ReviewPetField } from './review-pet-field';
 
 interface ReviewFormProps {
@@ -46,7 +45,6 @@ export function ReviewForm({ product, status }: ReviewFormProps) {
     schema: buildReviewFormSchema(review, pets),
     defaultValues: buildReviewFormDefaults(review, defaultPet),
   });
-  const ratingLabels = t('form.ratingLabels', { returnObjects: true });
   const usagePeriodOptions = zUsagePeriod.options.map((usagePeriod) => ({
     value: usagePeriod,
     label: t(`usagePeriods.${usagePeriod}`),
@@ -72,16 +70,7 @@ export function ReviewForm({ product, status }: ReviewFormProps) {
           message={t('form.trialMessage')}
         />
       )}
-      <Field control={form.control} name="rating">
-        {({ value, onChange }) => (
-          <>
-            <StarRatingInput value={value} onChange={onChange} />
-            <Text variant="label" color={value > 0 ? 'primary' : 'textTertiary'} align="center">
-              {ratingLabels[value]}
-            </Text>
-          </>
-        )}
-      </Field>
+      <RatingField control={form.control} />
       <ReviewPetField form={form} product={product} review={review} />
       <PickerField
         control={form.control}

@@ -79,7 +79,7 @@ it('names each missing choice', async () => {
 
   await pressButton(/^Post review/);
 
-  expect(await screen.findByText('Choose a star rating.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose a rating from 1 to 5 stars.')).toBeOnTheScreen();
   expect(screen.getByText('Choose or add the pet who tried it.')).toBeOnTheScreen();
   expect(screen.getByText('Choose how long you used it.')).toBeOnTheScreen();
 });
