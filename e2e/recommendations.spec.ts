@@ -1,6 +1,6 @@
-import { pickDate } from './support/device';
 import { expect, test } from './support/fixtures';
 import { createPet, MEMBER_EMAIL } from './support/members';
+import { submitAdultBeagle } from './support/reviews';
 
 test('acceptance check 1: a new member’s three-year-old dog gets the adult ranking', async ({
   page,
@@ -9,12 +9,7 @@ test('acceptance check 1: a new member’s three-year-old dog gets the adult ran
   await signIn();
   await page.goto('/recommendations');
   await page.getByRole('button', { name: 'Get picks for your own pet' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Bori');
-  await page.getByRole('button', { name: 'Breed,' }).click();
-  await page.getByRole('searchbox', { name: 'Search breeds' }).fill('Beagle');
-  await page.getByText('Beagle', { exact: true }).click();
-  await pickDate(page, 'Birth date', `${new Date().getFullYear() - 3}-01-01`);
-  await page.getByRole('button', { name: 'Add pet' }).click();
+  await submitAdultBeagle(page, 'Bori');
 
   await page.getByRole('tab', { name: 'Age group' }).click();
 

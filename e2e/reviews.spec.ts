@@ -5,10 +5,10 @@ import type { ProductDetail } from '@/lib/api/generated/types.gen';
 import { addPhoto, getOfflineBanner, goOffline, waitUntilCached } from './support/device';
 import { expect, test } from './support/fixtures';
 import { createPet } from './support/members';
+import { PRODUCT_IDS } from './support/products';
 import { createReview, fillReviewForm, REVIEW_BODY } from './support/reviews';
 
-const PRODUCT_ID = '3';
-const PRODUCT_NAME = 'Lamb & Brown Rice Small Bites';
+const PRODUCT_ID = PRODUCT_IDS.duckStew;
 const PRODUCT_PATH = `/products/${PRODUCT_ID}`;
 
 function getBodyInput(page: Page): Locator {
@@ -61,7 +61,7 @@ test('acceptance check 9: a viewed product shows offline with Write review disab
   await goOffline(page);
   await page.reload();
 
-  await expect(page.getByRole('heading', { name: PRODUCT_NAME })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Duck & Pumpkin Stew' })).toBeVisible();
   await expect(getOfflineBanner(page)).toBeVisible();
   await expect(page.getByTestId('review-card')).toHaveCount(3);
   await expect(page.getByRole('button', { name: 'Write review' })).toBeDisabled();
@@ -97,6 +97,18 @@ test('a review draft survives a restart', async ({ page, signIn }) => {
   await expect(page.getByRole('radio', { name: '4 stars' })).toBeChecked();
 });
 
+test('a pet added from the form is selected and the text stays', async ({ page, signIn }) => {
+  await signIn();
+  await openReviewForm(page);
+  await fillReviewForm(page);
+
+  await page.getByRole('button', { name: 'Add a dog' }).click();
+  await submitAdultBeagle(page, 'Bori');
+
+  await expect(page.getByRole('radio', { name: 'Bori' })).toBeChecked();
+  await expect(getBodyInput(page)).toHaveValue(REVIEW_BODY);
+});
+
 test('an edit shows in My reviews', async ({ page, signIn }) => {
   await createReview(await signIn(), PRODUCT_ID);
   await page.goto('/me');
@@ -128,10 +140,12 @@ test('a keyword chip lists as many reviews as it counts, each with a highlight',
   page,
   guestApi,
 }) => {
-  const { keywords } = await guestApi.get<ProductDetail>('/products/1');
+  const productPath = `/products/${PRODUCT_IDS.salmonKibble}`;
+  const { keywords } = await guestApi.get<ProductDetail>(productPath);
   const { word, count } = keywords.at(0) ?? { word: '', count: 0 };
+  // The list is virtualized, so every card must fit in the viewport.
   await page.setViewportSize({ width: 390, height: 3000 });
-  await page.goto('/products/1');
+  await page.goto(productPath);
 
   await page.getByRole('checkbox', { name: `${word} ${count}` }).click();
   await page.getByRole('button', { name: 'See all matching reviews' }).click();

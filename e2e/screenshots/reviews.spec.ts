@@ -1,18 +1,24 @@
+import type { Page } from '@playwright/test';
+
 import { captureScreen } from '../support/capture';
 import { addPhoto } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { createPet, MEMBER_EMAIL } from '../support/members';
 import { fillReviewForm } from '../support/reviews';
 
+async function scrollToHeading(page: Page, name: string): Promise<void> {
+  await page.getByRole('heading', { name }).evaluate((heading) => {
+    heading.style.scrollMarginTop = '64px';
+    heading.scrollIntoView();
+  });
+}
+
 test('product reviews', async ({ page, signIn }) => {
   await signIn(MEMBER_EMAIL);
   await page.goto('/products/1');
   await expect(page.getByTestId('review-card')).toHaveCount(3);
   await page.getByRole('checkbox', { name: /^coat / }).click();
-  await page.getByRole('heading', { name: 'Reviews' }).evaluate((heading) => {
-    heading.style.scrollMarginTop = '64px';
-    heading.scrollIntoView();
-  });
+  await scrollToHeading(page, 'Reviews');
   await captureScreen(page, 'product-reviews');
   await page.goto('/products/1/reviews');
   await captureScreen(page, 'review-list');
@@ -43,4 +49,14 @@ test('recommendations without a ranking', async ({ page, signIn }) => {
   await createPet(await signIn(), { species: 'cat' });
   await page.reload();
   await captureScreen(page, 'recommendations-fallback');
+});
+
+test('recommendations on Home', async ({ page, signIn }) => {
+  await page.goto('/');
+  await scrollToHeading(page, 'Top rated for dogs');
+  await captureScreen(page, 'home-recommendations-guest');
+  await signIn(MEMBER_EMAIL);
+  await page.reload();
+  await scrollToHeading(page, 'Picked for Mochi');
+  await captureScreen(page, 'home-recommendations');
 });

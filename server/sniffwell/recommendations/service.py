@@ -61,6 +61,8 @@ def _rank_products(
 ) -> list[RecommendedProduct]:
     statement = (
         select(SegmentScore, Product)
+        # With a category filter, MySQL would scan products instead of reading the score index.
+        .prefix_with("STRAIGHT_JOIN", dialect="mysql")
         .join(Product)
         .where(
             SegmentScore.segment_key == segment_key,

@@ -3,6 +3,7 @@
 import re
 import tomllib
 from collections.abc import Iterator
+from functools import lru_cache
 from pathlib import Path
 from typing import NamedTuple
 
@@ -12,6 +13,7 @@ from sniffwell.core.text import fold_text
 
 MIN_WORD_LENGTH = 3
 MAX_WORD_LENGTH = 30
+STEM_CACHE_SIZE = 10_000
 
 _WORD_PATTERN = re.compile(r"[^\W\d_]+(?:['’][^\W\d_]+)*")
 _POSSESSIVE_PATTERN = re.compile("['’]s$")
@@ -31,6 +33,7 @@ class _Token(NamedTuple):
     stem: str
 
 
+@lru_cache(STEM_CACHE_SIZE)
 def stem_word(word: str) -> str:
     folded_word = fold_text(word)
     # A Stemmer is not thread-safe, so each call has its own.
