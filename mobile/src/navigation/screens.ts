@@ -49,6 +49,7 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
   Home: [
     defineScreen('Home', HomeScreen, ''),
     defineScreen('Search', SearchScreen, 'search'),
+    defineScreen('Recommendations', RecommendationsScreen, 'recommendations'),
     defineScreen('Notifications', NotificationsScreen, 'notifications'),
     defineScreen('Campaigns', CampaignsScreen, 'campaigns'),
     defineScreen('Trials', TrialsScreen, 'trials'),
@@ -56,7 +57,6 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
   Catalogue: [
     defineScreen('Catalogue', CatalogueScreen, 'products'),
     defineScreen('Compare', CompareScreen, 'compare'),
-    defineScreen('Recommendations', RecommendationsScreen, 'recommendations'),
   ],
   Dictionary: [
     defineScreen('Dictionary', DictionaryScreen, 'food-guide'),
