@@ -29,6 +29,7 @@ export function buildProductSummary(overrides: Partial<ProductSummary> = {}): Pr
     avgRating: 0,
     reviewCount: 0,
     allergens: [],
+    hasUnknownAllergens: false,
     ...overrides,
   };
 }

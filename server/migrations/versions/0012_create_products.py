@@ -40,6 +40,7 @@ def upgrade() -> None:
         sa.Column("food_form", sa.String(length=32), nullable=True),
         sa.Column("allergens", sa.JSON(), nullable=False),
         sa.Column("allergen_names", sa.String(length=255), nullable=False),
+        sa.Column("has_unknown_allergens", sa.Boolean(), nullable=False),
         sa.Column("original_key", sa.String(length=64), nullable=False),
         sa.Column("rating_counts", sa.JSON(), nullable=False),
         sa.Column("review_count", sa.Integer(), nullable=False),

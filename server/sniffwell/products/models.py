@@ -45,6 +45,7 @@ class Product(Base):
     # The allergens that the product contains or may contain, in full and as " beef fish ".
     allergens: Mapped[list[dict[str, JsonValue]]] = mapped_column(JSON)
     allergen_names: Mapped[str] = mapped_column(String(255))
+    has_unknown_allergens: Mapped[bool]
     # The barcode, else name_hash, at creation. An import finds a corrected product by it.
     original_key: Mapped[str] = mapped_column(String(64), index=True)
 

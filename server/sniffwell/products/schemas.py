@@ -52,6 +52,7 @@ class ProductSummary(ResponseModel):
     avg_rating: float = Field(description="0 without reviews.")
     review_count: int
     allergens: list[ProductAllergen] = Field(description="Only contains and mayContain results.")
+    has_unknown_allergens: bool = Field(description="The label is missing or mostly unrecognized.")
 
 
 class ProductPage(ResponseModel):

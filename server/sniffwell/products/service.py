@@ -151,9 +151,13 @@ def _apply_fields(product: Product, fields: ProductFields) -> None:
 
 
 def _derive_allergens(product: Product) -> None:
+    all_results = check_allergens(product.raw_materials)
+    product.has_unknown_allergens = any(
+        result.status is AllergenStatus.UNKNOWN for result in all_results
+    )
     results = [
         result
-        for result in check_allergens(product.raw_materials)
+        for result in all_results
         if result.status in (AllergenStatus.CONTAINS, AllergenStatus.MAY_CONTAIN)
     ]
     product.allergens = [asdict(result) for result in results]

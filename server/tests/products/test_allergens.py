@@ -25,3 +25,15 @@ def test_refresh_allergens_replaces_outdated_results(client, session, command_en
     CliRunner().invoke(cli, ["refresh-allergens"])
 
     assert list_product_names(client, excludedAllergens="fish") == []
+
+
+def test_summary_has_unknown_allergens_without_raw_materials(client):
+    create_product(client, name="Cod", rawMaterials=["Cod"])
+    create_product(client, name="Unlabeled", rawMaterials=[])
+
+    summaries = client.get("/products").json()["items"]
+
+    assert {summary["name"]: summary["hasUnknownAllergens"] for summary in summaries} == {
+        "Cod": False,
+        "Unlabeled": True,
+    }

@@ -36,7 +36,6 @@ export function NutrientCell({
   nutrient,
   basis,
 }: CellProps & { nutrient: ComparedNutrient; basis: ComparisonBasis }) {
-  const { t } = useTranslation('products');
   const profile = findClosestProfile(product.aafcoProfiles, useSelectedPet());
   const row = profile?.nutrientRows.find((candidate) => candidate.nutrient === nutrient);
   const valueText = formatComparisonValue(product, nutrient, basis);

@@ -12,7 +12,7 @@ import { BORDER_WIDTH, RADIUS } from '@/constants/spacing';
 import { createStyles } from '@/hooks/create-styles';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
 import { useSelectedPet } from '@/lib/pets/use-selected-pet';
-import { findAllergenWarnings } from '@/lib/products/pet-fit';
+import { findAllergenWarnings, isUncheckedForPet } from '@/lib/products/pet-fit';
 import { getProductTypeLabel, getTargetLabel } from '@/lib/products/product-labels';
 import { useOpenProduct } from '@/lib/products/use-open-product';
 
@@ -46,7 +46,8 @@ export const ProductCard = memo(function ProductCard({
   const { t } = useTranslation('products');
   const styles = useStyles();
   const openProduct = useOpenProduct();
-  const warnings = findAllergenWarnings(product, useSelectedPet());
+  const pet = useSelectedPet();
+  const warnings = findAllergenWarnings(product, pet);
   const hasPhoto = product.imageUrls.length > 0;
   const matchedRawMaterials = [...new Set(warnings.map((warning) => warning.rawMaterial))];
   return (
@@ -78,6 +79,7 @@ export const ProductCard = memo(function ProductCard({
           {warnings.map((warning) => (
             <AllergenBadge key={warning.allergen} warning={warning} />
           ))}
+          {isUncheckedForPet(product, pet) && <Badge label={t('card.unchecked')} />}
         </Row>
         {warnings.length > 0 && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>

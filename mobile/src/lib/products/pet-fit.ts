@@ -32,6 +32,12 @@ export function findAllergenWarnings(
   ];
 }
 
+/** True when the absence of a warning says nothing, because the label could not be checked. */
+export function isUncheckedForPet(product: ProductSummary, pet: PetDetail | undefined): boolean {
+  const avoidedCount = pet?.avoidedAllergens.length ?? 0;
+  return product.hasUnknownAllergens && findAllergenWarnings(product, pet).length < avoidedCount;
+}
+
 /** The species or life stage that the product is made for, when it is not the pet's. */
 export function findMismatchedTarget(
   { species, lifeStage }: ProductSummary,

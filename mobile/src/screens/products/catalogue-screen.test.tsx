@@ -121,6 +121,14 @@ it('names the ingredient that the selected pet avoids on a card', async () => {
   expect(screen.getByText('On the label: Chicken fat')).toBeOnTheScreen();
 });
 
+it('marks a card whose label cannot be checked for the selected pet', async () => {
+  mockApi('GET /products', buildProductPage([buildProductSummary({ hasUnknownAllergens: true })]));
+
+  await renderForPetAvoidingChicken();
+
+  expect(await screen.findByText('Can’t check label')).toBeOnTheScreen();
+});
+
 it('excludes the allergens of the selected pet on request', async () => {
   await renderForPetAvoidingChicken();
 
