@@ -38,10 +38,10 @@ class NotificationType(StrEnum):
 
 class Notification(Base):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "is_read"),)
+    __table_args__ = (Index(None, "user_id", "created_at"), Index(None, "user_id", "is_read"))
 
     id: Mapped[PrimaryKey]
-    user_id: Mapped[int] = mapped_column(ForeignKey("users.id"), index=True)
+    user_id: Mapped[int] = mapped_column(ForeignKey("users.id"))
     type: Mapped[NotificationType]
     subject_id: Mapped[int] = mapped_column(ID_TYPE)
     subject_title: Mapped[str] = mapped_column(String(MAX_SUBJECT_TITLE_LENGTH))

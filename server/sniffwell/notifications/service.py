@@ -39,7 +39,9 @@ def notify_user(
 
 def list_notifications(session: Session, user_id: int, cursor: str | None) -> NotificationPage:
     statement = select(Notification).where(Notification.user_id == user_id)
-    notifications, next_cursor = fetch_page(session, statement, [Notification.id], cursor)
+    notifications, next_cursor = fetch_page(
+        session, statement, [Notification.created_at, Notification.id], cursor
+    )
     return NotificationPage(items=notifications, next_cursor=next_cursor)
 
 

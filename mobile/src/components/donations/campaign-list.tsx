@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
@@ -18,11 +18,12 @@ import { EmptyCampaignsState } from './empty-campaigns-state';
 interface CampaignListProps {
   /** The screen that a card opens. */
   destination: 'Campaign' | 'CampaignForm';
+  header?: ReactElement;
   hasFloatingButton?: boolean;
 }
 
 /** Campaign cards in an Active and an Ended tab. */
-export function CampaignList({ destination, hasFloatingButton }: CampaignListProps) {
+export function CampaignList({ destination, header, hasFloatingButton }: CampaignListProps) {
   const { t } = useTranslation('donations');
   const navigation = useNavigation();
   const [status, setStatus] = useState<CampaignStatus>('active');
@@ -33,7 +34,7 @@ export function CampaignList({ destination, hasFloatingButton }: CampaignListPro
       <Card onPress={() => navigation.navigate(destination, { campaignId: item.id })}>
         <CampaignHeading campaign={item} />
         <Text variant="label" weight="regular" color="textSecondary" numberOfLines={2}>
-          {item.shelterDescription}
+          {getFirstParagraph(item.shelterDescription)}
         </Text>
         <CampaignProgress campaign={item} />
       </Card>
@@ -47,6 +48,7 @@ export function CampaignList({ destination, hasFloatingButton }: CampaignListPro
         key={status}
         variant="cards"
         hasFloatingButton={hasFloatingButton}
+        header={header}
         query={campaignsQuery}
         renderItem={renderCampaign}
         skeleton={<CampaignCardSkeleton />}
@@ -54,4 +56,8 @@ export function CampaignList({ destination, hasFloatingButton }: CampaignListPro
       />
     </>
   );
+}
+
+function getFirstParagraph(text: string): string | undefined {
+  return text.split('\n')[0];
 }

@@ -23,7 +23,7 @@ import { formatNumber } from '@/lib/text/format-number';
 
 import { CampaignProgress } from './campaign-progress';
 
-const PHOTO_HEIGHT = 240;
+const PHOTO_HEIGHT = 280;
 
 export function CampaignOverview({ campaign }: { campaign: CampaignDetail }) {
   const { t } = useTranslation('donations');

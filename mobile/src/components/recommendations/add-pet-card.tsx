@@ -1,13 +1,8 @@
 import sparklesImage from '@lobehub/fluent-emoji-3d/assets/2728.webp';
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Illustration } from '@/components/ui/illustration';
-import { Column, Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
+import { LinkCard } from '@/components/ui/link-card';
 import { useIsSignedIn } from '@/lib/auth/session-store';
 import { requestSignIn } from '@/lib/auth/sign-in-prompt';
 import { usePets } from '@/lib/pets/use-pets';
@@ -23,17 +18,11 @@ export function AddPetCard() {
   // Sign-in offers a new member the first pet, and a returning member may already have one.
   const addPet = isSignedIn ? () => navigation.navigate('PetForm') : requestSignIn;
   return (
-    <Card variant="tint" onPress={addPet}>
-      <Row gap="md">
-        <Illustration source={sparklesImage} size={32} isPlain />
-        <Column fill gap="xxs">
-          <Text variant="label">{t('invitation.title')}</Text>
-          <Text variant="hint" color="textSecondary">
-            {t('invitation.message')}
-          </Text>
-        </Column>
-        <Icon icon={ChevronRight} color="primary" />
-      </Row>
-    </Card>
+    <LinkCard
+      illustration={sparklesImage}
+      title={t('invitation.title')}
+      message={t('invitation.message')}
+      onPress={addPet}
+    />
   );
 }
