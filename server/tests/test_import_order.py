@@ -20,7 +20,7 @@ PACKAGES_BY_LEVEL = [
     ],
     ["reviews"],
     ["reports", "suspensions"],
-    ["account"],
+    ["account", "moderator_console"],
     ["public_pages"],
 ]
 LEVELS = {name: level for level, names in enumerate(PACKAGES_BY_LEVEL) for name in names}

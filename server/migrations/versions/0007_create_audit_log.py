@@ -30,6 +30,9 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_audit_entries_moderator_id"), "audit_entries", ["moderator_id"], unique=False
     )
+    op.create_index(
+        op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False
+    )
 
 
 def downgrade() -> None:

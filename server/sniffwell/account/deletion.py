@@ -3,6 +3,7 @@
 from sqlalchemy.orm import Session
 
 from sniffwell.auth.service import revoke_credentials
+from sniffwell.catalogue_requests.service import delete_catalogue_requests
 from sniffwell.community.account_deletion import erase_community_data
 from sniffwell.core.clock import Clock
 from sniffwell.core.settings import ApiSettings
@@ -14,6 +15,7 @@ from sniffwell.points.ledger import void_points
 from sniffwell.products.saved_products import delete_saved_products
 from sniffwell.reports.account_deletion import erase_report_data
 from sniffwell.reviews.account_deletion import clear_review_photos, delete_reviews
+from sniffwell.suspensions.service import erase_suspension_data
 from sniffwell.trials.applications import erase_trial_applications
 from sniffwell.users.service import anonymize_user, lock_user
 
@@ -29,6 +31,8 @@ def delete_account(
         delete_reviews(session, user.id)
     clear_review_photos(session, user.id)
     erase_community_data(session, clock, user.id, delete_content=delete_content)
+    delete_catalogue_requests(session, clock, user.id)
+    erase_suspension_data(session, user.id)
     delete_pets(session, user.id)
     delete_saved_products(session, user.id)
     delete_notifications(session, user.id)

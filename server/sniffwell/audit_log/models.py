@@ -38,7 +38,7 @@ class AuditEntry(Base):
     id: Mapped[PrimaryKey]
     moderator_id: Mapped[int] = mapped_column(ForeignKey("users.id"), index=True)
     action: Mapped[AuditAction]
-    subject_id: Mapped[int] = mapped_column(ID_TYPE)
+    subject_id: Mapped[int] = mapped_column(ID_TYPE, index=True)
     subject_title: Mapped[str] = mapped_column(String(MAX_SUBJECT_TITLE_LENGTH))
     before: Mapped[dict[str, JsonValue]] = mapped_column(JSON)
     after: Mapped[dict[str, JsonValue]] = mapped_column(JSON)

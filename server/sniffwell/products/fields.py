@@ -85,7 +85,9 @@ class AnalysisFields(RequestModel):
         return self
 
 
-class ProductFields(RequestModel):
+class LabelFields(RequestModel):
+    """What is printed on the pack."""
+
     barcode: Annotated[Barcode | None, BlankAsNone] = None
     name: SingleLineText = Field(min_length=1, max_length=MAX_NAME_LENGTH)
     brand: SingleLineText = Field(default="", max_length=MAX_BRAND_LENGTH, validate_default=True)
@@ -95,7 +97,6 @@ class ProductFields(RequestModel):
     raw_materials: RawMaterials = Field(default=[])
     analysis: AnalysisFields = Field(default_factory=AnalysisFields)
     kcal_per_kg: KcalPerKg | None = None
-    image_urls: list[MediaUrl] = Field(default=[], max_length=MAX_IMAGE_COUNT)
 
     @field_validator("brand")
     @classmethod
@@ -103,6 +104,10 @@ class ProductFields(RequestModel):
         if not brand and not info.data.get("barcode"):
             raise ValueError("brand is required without a valid barcode")
         return brand
+
+
+class ProductFields(LabelFields):
+    image_urls: list[MediaUrl] = Field(default=[], max_length=MAX_IMAGE_COUNT)
 
 
 class ProductUpdate(ProductFields):

@@ -1,0 +1,16 @@
+from fastapi import APIRouter
+
+from sniffwell.audit_log import service
+from sniffwell.audit_log.schemas import AuditEntryPage
+from sniffwell.auth.dependencies import CurrentModerator
+from sniffwell.core.dependencies import RequestSession
+from sniffwell.core.pagination import CursorParameter
+
+router = APIRouter(tags=["audit_log"])
+
+
+@router.get("/moderator/audit-entries")
+def list_audit_entries(
+    moderator: CurrentModerator, session: RequestSession, cursor: CursorParameter = None
+) -> AuditEntryPage:
+    return service.list_audit_entries(session, cursor)

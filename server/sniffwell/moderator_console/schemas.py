@@ -1,0 +1,6 @@
+from sniffwell.core.schemas import ResponseModel
+
+
+class QueueCounts(ResponseModel):
+    reports: int
+    catalogue_requests: int
