@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 
 import type { Dependencies } from '@/lib/dependencies';
 import { showToast } from '@/lib/feedback/toast';
@@ -11,6 +11,8 @@ import { STORAGE_KEYS } from './storage-keys';
 export function adaptToBrowser(dependencies: Dependencies): Dependencies {
   // BottomSheetTextInput calls this function, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // A browser has no hardware back button, and react-native-web logs an error for each listener.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
 
   return {
     ...dependencies,

@@ -189,6 +189,23 @@ describe('the photo', () => {
     expect(await saveEdits()).toMatchObject({ photoUrl: '/media/mochi.jpg' });
   });
 
+  it('is included when Save is pressed while it is still being resized', async () => {
+    mockApi('POST /media', { url: '/media/mochi.jpg' });
+    let finishPick = () => {};
+    testDependencies.photoPicker.pickPhotos.mockReturnValueOnce(
+      new Promise((resolve) => {
+        finishPick = () => resolve(['file:///cache/large.jpg']);
+      }),
+    );
+    await renderEditForm();
+    await addPhoto();
+    await pressButton('Save');
+    finishPick();
+
+    await screen.findByText('Mochi’s details are saved.');
+    expect(getRequests('PUT /pets/1')[0]?.body).toMatchObject({ photoUrl: '/media/mochi.jpg' });
+  });
+
   it('offers the system settings when access is denied', async () => {
     testDependencies.photoPicker.requestPermission.mockResolvedValueOnce(false);
     await renderEditForm();
