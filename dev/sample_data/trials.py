@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from pathlib import Path
 from random import Random
 
+from faker import Faker
 from pydantic import BaseModel
 from sqlalchemy import select
 
@@ -14,11 +15,12 @@ from sniffwell.core.clock import Clock
 from sniffwell.reviews.models import Review, UsagePeriod
 from sniffwell.reviews.schemas import NewReviewFields
 from sniffwell.reviews.service import create_review
+from sniffwell.trials.delivery import is_delivery_period, save_delivery_address
 from sniffwell.trials.draw import record_draw
 from sniffwell.trials.editing import create_event, publish_event
 from sniffwell.trials.models import TrialApplication, TrialEvent
 from sniffwell.trials.notifications import send_due_notifications
-from sniffwell.trials.schemas import TrialEventFields
+from sniffwell.trials.schemas import DeliveryAddressFields, TrialEventFields
 
 MESSAGE_SHARE = 0.4
 MESSAGE_PATTERNS = [
@@ -67,6 +69,7 @@ def load_trials(context: SampleContext) -> None:
         if event.announce_at < context.dependencies.clock.get_now():
             winners = _choose_winners(context, sample, applications, login_applications)
             _announce_winners(context, event, login_applications, winners)
+            _save_delivery_addresses(context, [item for item in winners if item in applications])
             _create_reviews(context, sample.reviews, winners)
 
 
@@ -151,6 +154,22 @@ def _announce_winners(
         winner.send_email_at = None
     for application in login_applications:
         send_due_notifications(context.session, clock, application, event.announce_at)
+
+
+def _save_delivery_addresses(context: SampleContext, winners: list[TrialApplication]) -> None:
+    clock = context.dependencies.clock
+    faker = Faker("en_US")
+    faker.seed_instance(1)
+    for winner in winners:
+        if is_delivery_period(clock, winner):
+            fields = DeliveryAddressFields(
+                recipient_name=faker.name(),
+                street=faker.street_address(),
+                city=faker.city(),
+                region=faker.state_abbr(),
+                postal_code=faker.zipcode(),
+            )
+            save_delivery_address(context.session, clock, winner.user_id, winner.id, fields)
 
 
 def _create_reviews(

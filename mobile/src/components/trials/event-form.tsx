@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProductRow } from '@/components/products/product-row';
 import { DateField } from '@/components/ui/date-field';
+import { EditConflictNotice } from '@/components/ui/edit-conflict-notice';
 import { Form } from '@/components/ui/form';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
@@ -27,15 +28,15 @@ const NUMBER_FIELD_NAMES = ['slots', 'reviewDueDays'] as const;
 const DATE_FIELD_NAMES = ['applyUntil', 'announceAt'] as const;
 
 interface EventFormProps {
-  /** The event to edit. Without it the form creates a draft. */
-  initialEvent?: ModeratorTrialEvent;
+  /** Follows each refetch. Without it the form creates a draft. */
+  latestEvent?: ModeratorTrialEvent;
   onSaved: (eventId: string) => void;
 }
 
-export function EventForm({ initialEvent, onSaved }: EventFormProps) {
+export function EventForm({ latestEvent, onSaved }: EventFormProps) {
   const { t } = useTranslation(['trials', 'common']);
   // A refetch must not advance the version, or saving would overwrite an unseen edit.
-  const [event] = useState(initialEvent);
+  const [event, setEvent] = useState(latestEvent);
   const saveEvent = useSaveTrialEvent(event);
   const form = useForm({
     resolver: zodResolver(buildTrialEventSchema()),
@@ -45,6 +46,12 @@ export function EventForm({ initialEvent, onSaved }: EventFormProps) {
   const { allowExit } = useDiscardGuard(form.formState.isDirty);
   const isDraft = !event || event.status === 'draft';
   const isOpen = event?.status === 'open';
+  const hasConflict = latestEvent?.version !== event?.version && !saveEvent.data;
+
+  function loadLatestEvent(): void {
+    setEvent(latestEvent);
+    form.reset(buildTrialEventValues(latestEvent));
+  }
 
   async function submitEvent(fields: TrialEventOutput): Promise<void> {
     const savedEvent = await saveEvent.mutateAsync(fields);
@@ -58,6 +65,8 @@ export function EventForm({ initialEvent, onSaved }: EventFormProps) {
       form={form}
       submitLabel={t(isDraft ? 'editor.saveDraft' : 'common:actions.save')}
       onSubmit={submitEvent}
+      isSubmitDisabled={hasConflict}
+      secondaryAction={hasConflict && <EditConflictNotice onLoadLatest={loadLatestEvent} />}
     >
       {isOpen && <Notice message={t('editor.openNotice')} />}
       {isOpen ? <ProductRow product={event.product} /> : <EventProductField form={form} />}

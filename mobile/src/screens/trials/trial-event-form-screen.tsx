@@ -30,7 +30,7 @@ function EventEditor({ eventId, onSaved }: { eventId: string; onSaved: () => voi
   const eventQuery = useModeratorTrialEvent(eventId);
   return (
     <QueryContent query={eventQuery} skeleton={<TrialFormSkeleton />}>
-      {(event) => <EventForm initialEvent={event} onSaved={onSaved} />}
+      {(event) => <EventForm latestEvent={event} onSaved={onSaved} />}
     </QueryContent>
   );
 }
