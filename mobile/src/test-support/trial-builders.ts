@@ -64,6 +64,7 @@ export function buildTrialApplication(
     createdAt: buildMarchTimestamp(3),
     reviewDueAt: null,
     reviewedAt: null,
+    acceptsDeliveryAddress: false,
     deliveryAddress: null,
     ...overrides,
   };
@@ -74,6 +75,7 @@ export function buildWonApplication(
 ): TrialApplicationDetail {
   return buildTrialApplication({
     status: 'selected',
+    acceptsDeliveryAddress: true,
     reviewDueAt: buildMarchTimestamp(23),
     ...overrides,
   });

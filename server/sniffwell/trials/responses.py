@@ -82,7 +82,7 @@ def _build_application_detail(
 ) -> TrialApplicationDetail:
     # A due date would reveal a result that is not announced yet.
     shows_result = status is not TrialApplicationStatus.APPLIED
-    shows_address = is_delivery_period(clock, application)
+    accepts_address = is_delivery_period(clock, application)
     return TrialApplicationDetail(
         id=application.id,
         event_id=application.event_id,
@@ -93,5 +93,6 @@ def _build_application_detail(
         created_at=application.created_at,
         review_due_at=application.review_due_at if shows_result else None,
         reviewed_at=application.reviewed_at,
-        delivery_address=application.delivery_address if shows_address else None,
+        accepts_delivery_address=accepts_address,
+        delivery_address=application.delivery_address if accepts_address else None,
     )

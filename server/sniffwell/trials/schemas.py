@@ -114,6 +114,7 @@ class TrialApplicationDetail(ResponseModel):
     created_at: datetime
     review_due_at: datetime | None
     reviewed_at: datetime | None = Field(description="After reviewDueAt, the status stays overdue.")
+    accepts_delivery_address: bool
     delivery_address: DeliveryAddressDetail | None
 
 

@@ -35,7 +35,7 @@ export function ApplicantCard({ applicant, isAnnounced }: ApplicantCardProps) {
         {status !== 'applied' && <ApplicationStatusBadge status={status} />}
       </Row>
       {applicant.message ? <Text color="textSecondary">{applicant.message}</Text> : null}
-      {isAnnounced && (deliveryAddress !== null || status === 'selected') && (
+      {applicant.acceptsDeliveryAddress && (
         <Card variant="inset">
           <Row gap="sm" align="flex-start">
             <Icon icon={MapPin} size={18} color="textSecondary" />

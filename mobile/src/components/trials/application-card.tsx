@@ -11,7 +11,7 @@ import type { TrialApplicationItem } from '@/lib/api/generated/types.gen';
 
 import { ApplicationNotice } from './application-notice';
 import { ApplicationStatusBadge } from './application-status-badge';
-import { isReviewOwed, WinnerButtons } from './winner-buttons';
+import { hasWinnerActions, WinnerButtons } from './winner-buttons';
 
 export function ApplicationCard({ application }: { application: TrialApplicationItem }) {
   const navigation = useNavigation();
@@ -29,7 +29,7 @@ export function ApplicationCard({ application }: { application: TrialApplication
         <Icon icon={ChevronRight} color="textTertiary" />
       </TouchableRow>
       {status !== 'notSelected' && <ApplicationNotice event={event} application={application} />}
-      {isReviewOwed(application) && <WinnerButtons event={event} application={application} />}
+      {hasWinnerActions(application) && <WinnerButtons event={event} application={application} />}
     </Card>
   );
 }

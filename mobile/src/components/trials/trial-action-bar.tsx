@@ -14,7 +14,7 @@ import { useWithdrawTrialApplication } from '@/lib/trials/trial-mutations';
 import { useMatchingPets } from '@/lib/trials/use-matching-pets';
 
 import { AddPetLink } from './add-pet-link';
-import { isReviewOwed, WinnerButtons } from './winner-buttons';
+import { hasWinnerActions, WinnerButtons } from './winner-buttons';
 
 interface EventProps {
   event: TrialEventDetail;
@@ -25,7 +25,7 @@ export function TrialActionBar({ event }: EventProps) {
   const { application } = event;
   if (!application) return <ApplyBar event={event} />;
   if (event.status === 'open') return <WithdrawBar event={event} />;
-  if (!isReviewOwed(application)) return null;
+  if (!hasWinnerActions(application)) return null;
   return (
     <BottomBar>
       <WinnerButtons event={event} application={application} />

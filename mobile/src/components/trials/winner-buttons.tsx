@@ -8,19 +8,22 @@ import { runWriteAction } from '@/lib/auth/write-action';
 
 import type { ApplicationProps } from './application-notice';
 
-export function isReviewOwed({ reviewDueAt, reviewedAt }: TrialApplicationDetail): boolean {
+function isReviewOwed({ reviewDueAt, reviewedAt }: TrialApplicationDetail): boolean {
   return reviewDueAt !== null && reviewedAt === null;
 }
 
-/** The next steps of a winner who owes a review. */
+export function hasWinnerActions(application: TrialApplicationDetail): boolean {
+  return application.acceptsDeliveryAddress || isReviewOwed(application);
+}
+
 export function WinnerButtons({ event, application }: ApplicationProps) {
   const { t } = useTranslation('trials');
   const navigation = useNavigation();
-  const canEditAddress = application.status === 'selected';
-  const isAddressMissing = canEditAddress && application.deliveryAddress === null;
+  const { acceptsDeliveryAddress, deliveryAddress } = application;
+  const isAddressMissing = acceptsDeliveryAddress && deliveryAddress === null;
   return (
     <Row gap="sm" align="stretch">
-      {canEditAddress && (
+      {acceptsDeliveryAddress && (
         <Button
           fill
           variant={isAddressMissing ? 'primary' : 'secondary'}
@@ -30,14 +33,16 @@ export function WinnerButtons({ event, application }: ApplicationProps) {
           }
         />
       )}
-      <Button
-        fill
-        variant={isAddressMissing ? 'secondary' : 'primary'}
-        label={t('application.writeReview')}
-        onPress={() =>
-          runWriteAction(() => navigation.navigate('ReviewForm', { productId: event.productId }))
-        }
-      />
+      {isReviewOwed(application) && (
+        <Button
+          fill
+          variant={isAddressMissing ? 'secondary' : 'primary'}
+          label={t('application.writeReview')}
+          onPress={() =>
+            runWriteAction(() => navigation.navigate('ReviewForm', { productId: event.productId }))
+          }
+        />
+      )}
     </Row>
   );
 }

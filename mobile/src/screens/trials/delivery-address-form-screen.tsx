@@ -22,7 +22,7 @@ export function DeliveryAddressFormScreen({
       <MemberGate>
         <QueryContent query={eventQuery} skeleton={<TrialFormSkeleton />}>
           {(event) =>
-            event.application?.status === 'selected' ? (
+            event.application?.acceptsDeliveryAddress ? (
               <DeliveryAddressForm
                 event={event}
                 application={event.application}

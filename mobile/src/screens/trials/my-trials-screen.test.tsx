@@ -37,6 +37,14 @@ describe('MyTrialsScreen', () => {
     expect(getCurrentRoute()).toMatchObject({ name: 'ReviewForm', params: { productId: '1' } });
   });
 
+  it('still asks for the address after an early review', async () => {
+    await renderMyTrials(
+      buildWonApplication({ status: 'reviewed', reviewedAt: buildMarchTimestamp(10) }),
+    );
+
+    expect(await screen.findByRole('button', { name: 'Add address' })).toBeOnTheScreen();
+  });
+
   it('shows how many events of a bar remain', async () => {
     mockApi('GET /me/trial-status', { nextReviewDueAt: null, remainingBarredEventCount: 1 });
     await renderMyTrials(buildWonApplication({ status: 'overdue' }));

@@ -77,7 +77,7 @@ describe('TrialEventFormScreen', () => {
     await fillField('Title', 'Salmon week');
     await pressButton('Save');
 
-    expect(await screen.findByRole('button', { name: /latest/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Load their version' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
     expect(screen.getByDisplayValue('Salmon week')).toBeOnTheScreen();
   });
