@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/spacing';
 import { createStyles } from '@/hooks/create-styles';
 import type { TrialEventStatus, TrialEventSummary } from '@/lib/api/generated/types.gen';
-import { formatDateTime } from '@/lib/text/format-date';
+import { formatDate, formatTime } from '@/lib/text/format-date';
 
 const MARKER_SIZE = 16;
 const STEPS = ['applyUntil', 'announceAt', 'reviewDueAt'] as const;
@@ -48,7 +48,7 @@ export function TrialTimeline({ event }: { event: TrialEventSummary }) {
             {t(`timeline.${step}`)}
           </Text>
           <Text variant="caption" color="textTertiary">
-            {formatDateTime(event[step])}
+            {`${formatDate(event[step])}\n${formatTime(event[step])}`}
           </Text>
         </Column>
       ))}

@@ -13,9 +13,14 @@ export function formatDate(isoText: string): string {
   return format(date, isThisYear(date) ? 'MMM d' : 'MMM d, yyyy');
 }
 
+/** "3:05 PM", in the phone's time zone. */
+export function formatTime(isoText: string): string {
+  return format(parseISO(isoText), 'h:mm a');
+}
+
 /** "Jan 6, 3:05 PM", in the phone's time zone. */
 export function formatDateTime(isoText: string): string {
-  return `${formatDate(isoText)}, ${format(parseISO(isoText), 'h:mm a')}`;
+  return `${formatDate(isoText)}, ${formatTime(isoText)}`;
 }
 
 /** "Just now", "5m ago", "3h ago", "2d ago", and the date from one week on. */

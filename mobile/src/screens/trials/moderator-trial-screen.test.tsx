@@ -43,7 +43,7 @@ describe('ModeratorTrialScreen', () => {
   });
 
   it('closes after deleting an event without applicants', async () => {
-    mockApi('DELETE /moderator/trials/7', undefined);
+    mockApi('DELETE /moderator/trials/7');
     await renderEvent({ applicantCount: 0 });
 
     await pressButton('Delete trial');

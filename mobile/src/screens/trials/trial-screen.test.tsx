@@ -24,7 +24,7 @@ describe('TrialScreen', () => {
     await renderTrial();
 
     expect(await screen.findByText('1 in 7')).toBeOnTheScreen();
-    expect(screen.getByText('Mar 23, 2099, 12:00 PM')).toBeOnTheScreen();
+    expect(screen.getByText('Mar 23, 2099\n12:00 PM')).toBeOnTheScreen();
     expect(screen.getByText('One bag per winner')).toBeOnTheScreen();
   });
 
@@ -107,7 +107,7 @@ describe('TrialScreen', () => {
   });
 
   it('withdraws only after confirmation', async () => {
-    mockApi('DELETE /trials/7/application', undefined);
+    mockApi('DELETE /trials/7/application');
     await renderTrial({ application: buildTrialApplication() });
 
     await pressButton('Withdraw application');
