@@ -5,10 +5,13 @@ import type { ProductSummary } from '@/lib/api/generated/types.gen';
 import { showErrorToast } from '@/lib/feedback/toast';
 import { i18n } from '@/lib/i18n/i18n';
 
+import { getProductFullName } from './get-product-full-name';
+
 /** Opens the system share sheet with the product's name and deep link. */
-export async function shareProduct({ id, brand, name }: ProductSummary): Promise<void> {
+export async function shareProduct(product: ProductSummary): Promise<void> {
   try {
-    await Share.share({ message: `${brand} ${name}\n${createURL(`products/${id}`)}`.trim() });
+    const url = createURL(`products/${product.id}`);
+    await Share.share({ message: `${getProductFullName(product)}\n${url}` });
   } catch {
     showErrorToast(i18n.t('products:detail.shareFailed'));
   }

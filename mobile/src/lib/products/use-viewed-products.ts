@@ -3,14 +3,16 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ProductDetail } from '@/lib/api/generated/types.gen';
 import { queryClient } from '@/lib/query/query-client';
 
+import { getProductFullName } from './get-product-full-name';
+
 /** The cached products whose brand and name contain every word of `searchText`, by name. */
 function findViewedProducts(searchText: string): ProductDetail[] {
   const words = searchText.toLowerCase().split(/\s+/);
   return queryClient
     .getQueriesData<ProductDetail>({ queryKey: [{ _id: 'getProduct' }] })
     .flatMap(([, product]) => product ?? [])
-    .filter(({ brand, name }) =>
-      words.every((word) => `${brand} ${name}`.toLowerCase().includes(word)),
+    .filter((product) =>
+      words.every((word) => getProductFullName(product).toLowerCase().includes(word)),
     )
     .sort((first, second) => first.name.localeCompare(second.name));
 }

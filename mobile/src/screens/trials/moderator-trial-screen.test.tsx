@@ -1,8 +1,8 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { ModeratorTrialEvent, TrialApplicationDetail } from '@/lib/api/generated/types.gen';
 import { buildAccount } from '@/test-support/builders';
-import { pressButton } from '@/test-support/form-actions';
+import { pressButton, pressDialogButton } from '@/test-support/form-actions';
 import { getRequests, mockApi } from '@/test-support/mock-api';
 import { getCurrentRoute, PREVIOUS_ROUTE_NAME, renderScreen } from '@/test-support/render-screen';
 import {
@@ -34,9 +34,7 @@ describe('ModeratorTrialScreen', () => {
     await renderEvent({ status: 'draft', version: 4 });
 
     await pressButton('Publish');
-    await userEvent.press(
-      within(screen.getByTestId('confirm-dialog')).getByRole('button', { name: 'Publish' }),
-    );
+    await pressDialogButton('Publish');
 
     expect(await screen.findByText('Trial published.')).toBeOnTheScreen();
     expect(getRequests('POST /moderator/trials/7/publish')[0]?.body).toEqual({ version: 4 });

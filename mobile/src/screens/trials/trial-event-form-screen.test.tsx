@@ -19,7 +19,7 @@ describe('TrialEventFormScreen', () => {
   afterEach(() => jest.useRealTimers());
 
   it('creates a draft whose title and dates follow the product and the week', async () => {
-    jest.useFakeTimers({ now: new Date(2026, 3, 1), advanceTimers: true });
+    jest.useFakeTimers({ now: new Date(2026, 3, 1) });
     mockApi('GET /products', buildProductPage([buildProductSummary()]));
     mockApi('POST /moderator/trials', buildModeratorTrialEvent());
     await renderScreen('TrialEventForm', { account });
