@@ -6,7 +6,7 @@ import { addPhoto, getOfflineBanner, goOffline, waitUntilCached } from './suppor
 import { expect, test } from './support/fixtures';
 import { createPet } from './support/members';
 import { PRODUCT_IDS } from './support/products';
-import { createReview, fillReviewForm, REVIEW_BODY } from './support/reviews';
+import { createReview, fillReviewForm, REVIEW_BODY, submitAdultBeagle } from './support/reviews';
 
 const PRODUCT_ID = PRODUCT_IDS.duckStew;
 const PRODUCT_PATH = `/products/${PRODUCT_ID}`;
