@@ -49,10 +49,22 @@ test('a restart revalidates the dictionary with its ETag', async ({ page }) => {
 });
 
 test('a moderator’s confirmed change of verdict reaches the guide', async ({ page, signIn }) => {
-  await signIn(MODERATOR_EMAIL);
+  const moderator = await signIn(MODERATOR_EMAIL);
+  const name = `Turnip ${Date.now()}`;
+  await moderator.post('/moderator/dictionary', {
+    name,
+    aliases: [],
+    verdictDog: 'caution',
+    verdictCat: 'caution',
+    summary: 'Cooked and plain',
+    reason: 'Turnip root is not toxic.',
+    amountNote: 'A few small pieces.',
+    symptoms: 'Gas',
+  });
   await page.goto('/moderator/food-guide');
-  await page.getByRole('searchbox').fill('asparagus');
-  await page.getByRole('button', { name: 'Asparagus' }).click();
+  await page.getByRole('searchbox').fill(name);
+  const row = page.getByRole('button', { name: `${name} Cooked and plain` });
+  await row.click();
 
   await page
     .getByRole('radiogroup', { name: 'For dogs' })
@@ -60,8 +72,8 @@ test('a moderator’s confirmed change of verdict reaches the guide', async ({ p
     .click();
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Change verdict' }).click();
-  await expect(page.getByRole('button', { name: 'Asparagus Tough' })).toContainText('Dogs · Safe');
+  await expect(row).toContainText('Dogs · Safe');
 
-  await page.goto('/food-guide?query=asparagus');
-  await expect(page.getByRole('button', { name: 'Asparagus' })).toContainText('Dogs · Safe');
+  await page.goto(`/food-guide?query=${name}`);
+  await expect(row).toContainText('Dogs · Safe');
 });

@@ -139,7 +139,7 @@ describe('an edit conflict', () => {
     mockApiError(UPDATE_ROUTE, 409, 'EDIT_CONFLICT');
     fillField('Summary', 'My summary');
     await pressButton('Save');
-    await screen.findByText('Someone else changed this food');
+    await screen.findByText('Someone else changed this');
   });
 
   it('keeps the typed text and disables saving', () => {
