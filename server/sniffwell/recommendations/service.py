@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 from sniffwell.core.clock import Clock
 from sniffwell.core.pagination import PAGE_SIZE
 from sniffwell.core.species import Species, calculate_age_group
+from sniffwell.ingredients.allergens import Allergen
 from sniffwell.pets.models import Pet
 from sniffwell.products.enums import ProductCategory, ProductSort, ProductSpecies
 from sniffwell.products.models import Product
@@ -69,7 +70,7 @@ def _rank_products(
             SegmentScore.score.is_not(None),
             # A moderator may have corrected the species since the reviews were written.
             Product.species.in_([ProductSpecies(pet.species), ProductSpecies.BOTH]),
-            build_allergen_exclusion(pet.avoided_allergens),
+            build_allergen_exclusion(map(Allergen, pet.avoided_allergens)),
         )
         .order_by(SegmentScore.score.desc(), SegmentScore.product_id.desc())
         .limit(PAGE_SIZE)
