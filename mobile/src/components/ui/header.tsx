@@ -57,9 +57,10 @@ export function StackHeader({
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const navigation = useNavigation();
+  const sideStyle = actions ? styles.wideSide : styles.side;
   return (
     <Row style={styles.header}>
-      <Row style={styles.side}>
+      <Row style={sideStyle}>
         <IconButton
           icon={leading === 'back' ? ChevronLeft : X}
           label={t(leading)}
@@ -77,7 +78,7 @@ export function StackHeader({
           {title}
         </Text>
       ) : null}
-      <Row justify="flex-end" style={styles.side}>
+      <Row justify="flex-end" style={sideStyle}>
         {actions}
       </Row>
     </Row>
@@ -92,7 +93,8 @@ const useStyles = createStyles((colors) => ({
     borderBottomColor: colors.divider,
   },
   tabTitle: { flex: 1, paddingLeft: GUTTER - SPACING.xs },
-  // Equal sides keep the title centered; each has room for two icon buttons.
-  side: { flex: 1, minWidth: 2 * MIN_HEIGHT.touchTarget },
+  // Equal sides keep the title centered. A wide side has room for two icon buttons.
+  side: { flex: 1, minWidth: MIN_HEIGHT.touchTarget },
+  wideSide: { flex: 1, minWidth: 2 * MIN_HEIGHT.touchTarget },
   stackTitle: { flexShrink: 1 },
 }));
