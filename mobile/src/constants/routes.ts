@@ -61,6 +61,7 @@ export type FullScreenParamList = {
   Product: { productId: string };
   ProductReviews: { productId: string } & ReviewFilters;
   ReviewForm: { productId: string };
+  ProductForm: { productId: string } | undefined;
 
   DictionaryEntryForm: { entryId: string } | undefined;
 
@@ -82,6 +83,7 @@ export type FullScreenParamList = {
     productId?: string;
     query?: string;
   };
+  ModeratorRequest: { requestId: string };
 
   InquiryForm: undefined;
 };

@@ -5,6 +5,8 @@ import { MyPageScreen } from '@/screens/account/my-page-screen';
 import { ProfileFormScreen } from '@/screens/account/profile-form-screen';
 import { SettingsScreen } from '@/screens/account/settings-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
+import { CatalogueRequestFormScreen } from '@/screens/catalogue-requests/catalogue-request-form-screen';
+import { CatalogueRequestsScreen } from '@/screens/catalogue-requests/catalogue-requests-screen';
 import { CommunityScreen } from '@/screens/community/community-screen';
 import { MyPostsScreen } from '@/screens/community/my-posts-screen';
 import { PostFormScreen } from '@/screens/community/post-form-screen';
@@ -20,6 +22,12 @@ import { CampaignsScreen } from '@/screens/donations/campaigns-screen';
 import { ModeratorCampaignsScreen } from '@/screens/donations/moderator-campaigns-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
 import { SearchScreen } from '@/screens/home/search-screen';
+import { AuditLogScreen } from '@/screens/moderator/audit-log-screen';
+import { ModeratorMembersScreen } from '@/screens/moderator/moderator-members-screen';
+import { ModeratorProductsScreen } from '@/screens/moderator/moderator-products-screen';
+import { ModeratorRequestScreen } from '@/screens/moderator/moderator-request-screen';
+import { ModeratorScreen } from '@/screens/moderator/moderator-screen';
+import { ProductFormScreen } from '@/screens/moderator/product-form-screen';
 import { NotificationsScreen } from '@/screens/notifications/notifications-screen';
 import { PetFormScreen } from '@/screens/pets/pet-form-screen';
 import { PointsScreen } from '@/screens/points/points-screen';
@@ -72,6 +80,11 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
     defineScreen('SavedProducts', SavedProductsScreen, 'saved-products'),
     defineScreen('MyReviews', MyReviewsScreen, 'my-reviews'),
     defineScreen('Settings', SettingsScreen, 'settings'),
+    defineScreen('CatalogueRequests', CatalogueRequestsScreen, 'product-requests'),
+    defineScreen('Moderator', ModeratorScreen, 'moderator'),
+    defineScreen('ModeratorProducts', ModeratorProductsScreen, 'moderator/products'),
+    defineScreen('ModeratorMembers', ModeratorMembersScreen, 'moderator/members'),
+    defineScreen('AuditLog', AuditLogScreen, 'moderator/audit-log'),
     defineScreen('ModeratorCampaigns', ModeratorCampaignsScreen, 'moderator/campaigns'),
     defineScreen('ModeratorDictionary', ModeratorDictionaryScreen, 'moderator/food-guide'),
     defineScreen('BlockedMembers', BlockedMembersScreen, 'blocked-members'),
@@ -89,6 +102,7 @@ export const FULL_SCREENS = [
   defineScreen('Licenses', LicensesScreen, 'licenses'),
   defineScreen('Post', PostScreen, 'posts/:postId'),
   defineScreen('Trial', TrialScreen, 'trials/:eventId'),
+  defineScreen('ModeratorRequest', ModeratorRequestScreen, 'moderator/requests/:requestId'),
   defineScreen('ModeratorTrial', ModeratorTrialScreen, 'moderator/trials/:eventId'),
 ];
 
@@ -102,6 +116,12 @@ export const FORM_SCREENS = [
   defineScreen('CampaignForm', CampaignFormScreen, 'campaign-form'),
   defineScreen('ReviewForm', ReviewFormScreen, 'review-form/:productId'),
   defineScreen('Report', ReportScreen, 'report/:targetType/:targetId'),
+  defineScreen(
+    'CatalogueRequestForm',
+    CatalogueRequestFormScreen,
+    'request-form/:type(newProduct|ingredient|correction)',
+  ),
+  defineScreen('ProductForm', ProductFormScreen, 'product-form'),
   defineScreen('PostForm', PostFormScreen, 'post-form'),
   defineScreen('TrialApplicationForm', TrialApplicationFormScreen, 'trials/:eventId/apply'),
   defineScreen(

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,11 @@ export function ActivityMenu() {
         icon={PencilLine}
         label={t('menu.myPosts')}
         onPress={() => navigation.navigate('MyPosts')}
+      />
+      <MenuRow
+        icon={PackagePlus}
+        label={t('menu.catalogueRequests')}
+        onPress={() => navigation.navigate('CatalogueRequests')}
       />
     </SectionCard>
   );

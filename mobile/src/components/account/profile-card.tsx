@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { SuspensionNotice } from '@/components/suspensions/suspension-notice';
 import { Avatar } from '@/components/ui/avatar';
 import { Column } from '@/components/ui/layout';
 import { MenuRow } from '@/components/ui/menu-row';
-import { Notice } from '@/components/ui/notice';
 import { QueryContent } from '@/components/ui/query-content';
 import { SectionCard } from '@/components/ui/section-card';
 import { SkeletonRow } from '@/components/ui/skeleton';
@@ -29,13 +29,7 @@ export function ProfileCard() {
             />
             <Column gap="md" paddingVertical="sm">
               <ProfileStats />
-              {suspended && (
-                <Notice
-                  tone="danger"
-                  title={t('suspended.title')}
-                  message={t('suspended.message')}
-                />
-              )}
+              {suspended && <SuspensionNotice />}
             </Column>
           </>
         )}

@@ -3,8 +3,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
+import { ModeratorMenuRow } from '@/components/moderator/moderator-menu-row';
 import { MenuRow } from '@/components/ui/menu-row';
 import { SectionCard } from '@/components/ui/section-card';
+import { useIsModerator } from '@/lib/account/use-account';
 import { revokeAndEndSession } from '@/lib/auth/session';
 import { useIsSignedIn } from '@/lib/auth/session-store';
 import { requestConfirmation } from '@/lib/feedback/confirmation';
@@ -14,6 +16,7 @@ export function SettingsMenu() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
+  const isModerator = useIsModerator();
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -28,6 +31,7 @@ export function SettingsMenu() {
 
   return (
     <SectionCard title={t('menu.more')}>
+      {isModerator && <ModeratorMenuRow />}
       <MenuRow
         icon={Settings}
         label={t('settings.title')}

@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
+import { RequestProductButton } from '@/components/catalogue-requests/request-product-button';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { DEFAULT_FILTERS } from '@/lib/products/catalogue-filters';
@@ -33,5 +34,12 @@ export function CatalogueEmptyState({
       />
     );
   }
-  return <EmptyState icon={SearchX} title={title} message={t('catalogue.empty.message')} />;
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={title}
+      message={t('catalogue.empty.message')}
+      action={<RequestProductButton query={query} />}
+    />
+  );
 }

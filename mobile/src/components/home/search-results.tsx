@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSearchResultRenderer } from '@/components/catalogue/use-search-result-renderer';
+import { RequestProductButton } from '@/components/catalogue-requests/request-product-button';
 import { DictionaryMatches } from '@/components/dictionary/dictionary-matches';
 import { ProductCardSkeleton } from '@/components/products/product-card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -53,6 +54,7 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
           icon={SearchX}
           title={t('search.noProductsTitle', { query })}
           message={t('search.noProductsMessage')}
+          action={<RequestProductButton query={query} />}
         />
       }
     />

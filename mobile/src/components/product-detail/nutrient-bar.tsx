@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RequestLink } from '@/components/catalogue-requests/request-link';
 import { NUTRIENT_STATUS_STYLES } from '@/components/products/nutrient-status-styles';
 import { Badge } from '@/components/ui/badge';
 import { Column, Row } from '@/components/ui/layout';
@@ -61,6 +62,7 @@ export function NutrientBar({ product, row }: { product: ProductDetail; row: Nut
             {t('nutrition.labelValue', { percent: labelPercent })}
           </Text>
         )}
+        {status === 'noData' && <RequestLink type="ingredient" productId={product.id} />}
       </Row>
       {status === 'below' && (
         <Text variant="hint" color="textSecondary">

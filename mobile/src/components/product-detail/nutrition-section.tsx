@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { RequestLink } from '@/components/catalogue-requests/request-link';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import type { ProductDetail, ProductNutrition } from '@/lib/api/generated/types.gen';
@@ -26,6 +27,9 @@ export function NutritionSection({ product, nutrition }: NutritionSectionProps) 
         />
       )}
       <AnalysisTable analysis={product.analysis} dryMatterPercents={nutrition.dryMatterPercents} />
+      {product.category !== 'food' && Object.values(product.analysis).includes(null) && (
+        <RequestLink type="ingredient" productId={product.id} />
+      )}
       <FeedingCard product={product} />
     </Column>
   );

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RequestLink } from '@/components/catalogue-requests/request-link';
 import { Column } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
@@ -44,7 +45,10 @@ export function RawMaterialsSection({ product }: { product: ProductDetail }) {
     <Column gap="md" padding="lg">
       <SectionHeader title={t('rawMaterials.title')} action={expandLink} />
       {items.length === 0 ? (
-        <Text color="textSecondary">{t('rawMaterials.empty')}</Text>
+        <Column gap="md">
+          <Text color="textSecondary">{t('rawMaterials.empty')}</Text>
+          <RequestLink type="ingredient" productId={product.id} />
+        </Column>
       ) : (
         <View>
           {(isExpanded ? items : collapsedItems).map((item) => (
@@ -55,6 +59,7 @@ export function RawMaterialsSection({ product }: { product: ProductDetail }) {
       <Text variant="caption" color="textTertiary">
         {t('rawMaterials.updated', { date: formatDate(product.updatedAt) })}
       </Text>
+      <RequestLink type="correction" productId={product.id} />
       <GlossarySheet item={explainedItem} onClose={() => setExplainedItem(undefined)} />
     </Column>
   );

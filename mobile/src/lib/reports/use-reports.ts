@@ -14,7 +14,7 @@ import { useWriteMutation } from '@/lib/query/use-write-mutation';
 
 import { CONTENT_OPERATIONS } from './content-operations';
 
-const REPORT_OPERATIONS = [...CONTENT_OPERATIONS, 'listReportQueue'] as const;
+const REPORT_OPERATIONS = [...CONTENT_OPERATIONS, 'listReportQueue', 'getQueueCounts'] as const;
 
 export function useReportQueue() {
   return usePagedQuery({

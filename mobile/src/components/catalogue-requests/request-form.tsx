@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PhotoField } from '@/components/media/photo-field';
+import { IdentityFields } from '@/components/product-form/identity-fields';
+import { IngredientFields } from '@/components/product-form/ingredient-fields';
+import { ProductForm } from '@/components/product-form/product-form';
+import { ProductRow } from '@/components/products/product-row';
+import { Divider } from '@/components/ui/divider';
+import { Notice } from '@/components/ui/notice';
+import { TextField } from '@/components/ui/text-field';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import type { CatalogueRequestType, ProductDetail } from '@/lib/api/generated/types.gen';
+import { useCreateCatalogueRequest } from '@/lib/catalogue-requests/request-mutations';
+import { showToast } from '@/lib/feedback/toast';
+import { navigationRef } from '@/lib/navigation/navigation-ref';
+import { hasBarcodeFormat } from '@/lib/product-form/barcode-lookup';
+import {
+  buildProductFormValues,
+  MAX_NOTE_LENGTH,
+  type ProductFormOutput,
+} from '@/lib/product-form/product-form-schema';
+import { useProductForm } from '@/lib/product-form/use-product-form';
+
+import { REQUEST_TYPE_ICONS } from './request-type-icons';
+
+const MAX_PHOTO_COUNT = 5;
+
+interface RequestFormProps {
+  type: CatalogueRequestType;
+  initialProduct?: ProductDetail;
+  /** The search text that found no product. */
+  query?: string;
+}
+
+export function RequestForm({ type, initialProduct, query }: RequestFormProps) {
+  const { t } = useTranslation('catalogue-requests');
+  const navigation = useNavigation();
+  // Changes are measured against these values, so a refetch must not replace them.
+  const [product] = useState(initialProduct);
+  const form = useProductForm({
+    ...buildProductFormValues(product),
+    ...(query && (hasBarcodeFormat(query) ? { barcode: query } : { name: query })),
+  });
+  const { isDirty } = form.formState;
+  const createRequest = useCreateCatalogueRequest(type, product);
+  const { allowExit } = useDiscardGuard(isDirty);
+
+  async function submitRequest(values: ProductFormOutput): Promise<void> {
+    if (!isDirty) {
+      form.setError('root', { message: t('form.unchanged') });
+      return;
+    }
+    await createRequest.mutateAsync(values);
+    allowExit();
+    navigation.goBack();
+    navigationRef.navigate('CatalogueRequests');
+    showToast(t('form.sent'));
+  }
+
+  return (
+    <ProductForm form={form} submitLabel={t('form.submit')} onSubmit={submitRequest}>
+      {product && <ProductRow product={product} />}
+      <Notice tone="primary" icon={REQUEST_TYPE_ICONS[type]} message={t(`types.${type}.intro`)} />
+      <PhotoField
+        control={form.control}
+        name="photoUrls"
+        label={t('form.photos')}
+        hint={t('form.photosHint')}
+        maxCount={MAX_PHOTO_COUNT}
+      />
+      {type !== 'ingredient' && <IdentityFields control={form.control} productId={product?.id} />}
+      <IngredientFields control={form.control} />
+      <Divider />
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('form.note')}
+        placeholder={t('form.notePlaceholder')}
+        characterLimit={MAX_NOTE_LENGTH}
+        multiline
+      />
+    </ProductForm>
+  );
+}

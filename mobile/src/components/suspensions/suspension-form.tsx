@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SubmitButton } from '@/components/ui/submit-button';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import type { MemberSummary, SuspensionFields } from '@/lib/api/generated/types.gen';
+import {
+  buildSuspensionFormSchema,
+  MAX_REASON_LENGTH,
+} from '@/lib/suspensions/suspension-form-schema';
+import { useSuspendMember } from '@/lib/suspensions/use-suspensions';
+
+interface SuspensionFormProps {
+  member: MemberSummary;
+  onSuspended: () => void;
+}
+
+export function SuspensionForm({ member, onSuspended }: SuspensionFormProps) {
+  const { t } = useTranslation('moderator', { keyPrefix: 'members' });
+  const form = useForm({
+    resolver: zodResolver(buildSuspensionFormSchema()),
+    defaultValues: { reason: '' },
+  });
+  const suspendMember = useSuspendMember(member);
+
+  async function submitSuspension(fields: SuspensionFields): Promise<void> {
+    await suspendMember.mutateAsync(fields);
+    onSuspended();
+  }
+
+  return (
+    <>
+      <Text color="textSecondary">{t('suspendMessage')}</Text>
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('reason')}
+        hint={t('reasonHint')}
+        characterLimit={MAX_REASON_LENGTH}
+        multiline
+      />
+      <SubmitButton
+        isDestructive
+        form={form}
+        submitLabel={t('suspendSubmit')}
+        onSubmit={submitSuspension}
+      />
+    </>
+  );
+}
