@@ -10,15 +10,15 @@ export function getPetLifeStage(pet: PetDetail): Exclude<LifeStage, 'all'> {
   return pet.ageGroup === 'young' ? 'growth' : 'adult';
 }
 
-/** The product's results with `status`, among the allergens that the pet avoids. */
+/** The product's results with `status`, among the allergens that the pet avoids, in label order. */
 export function findAvoidedAllergens(
   product: ProductSummary,
   pet: PetDetail | undefined,
   status: AllergenStatus,
 ): ProductAllergen[] {
-  return product.allergens.filter(
-    (result) => result.status === status && pet?.avoidedAllergens.includes(result.allergen),
-  );
+  return product.allergens
+    .filter((result) => result.status === status && pet?.avoidedAllergens.includes(result.allergen))
+    .sort((first, second) => (first.rawMaterialIndex ?? 0) - (second.rawMaterialIndex ?? 0));
 }
 
 /** The `contains` results and then the `mayContain` results for the pet. */
@@ -34,8 +34,8 @@ export function findAllergenWarnings(
 
 /** True when the absence of a warning says nothing, because the label could not be checked. */
 export function isUncheckedForPet(product: ProductSummary, pet: PetDetail | undefined): boolean {
-  const avoidedCount = pet?.avoidedAllergens.length ?? 0;
-  return product.hasUnknownAllergens && findAllergenWarnings(product, pet).length < avoidedCount;
+  if (!pet || pet.avoidedAllergens.length === 0) return false;
+  return product.hasUnknownAllergens && findAllergenWarnings(product, pet).length === 0;
 }
 
 /** The species or life stage that the product is made for, when it is not the pet's. */
