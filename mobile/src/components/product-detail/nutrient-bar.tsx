@@ -36,7 +36,7 @@ export function NutrientBar({ product, row }: { product: ProductDetail; row: Nut
 
   return (
     <Column testID={`nutrient-${row.nutrient}`} gap="sm">
-      <Row gap="sm" justify="space-between" wrap>
+      <Row gap="sm" justify="space-between">
         <Row gap="sm" wrap style={styles.verdict}>
           <Text weight="semibold">{name}</Text>
           <Badge tone={tone} icon={icon} label={t(`verdicts.${status}`)} />

@@ -14,7 +14,7 @@ import { useSelectedPet } from '@/lib/pets/use-selected-pet';
 import { getLifeStageLabel, getProductTypeLabel } from '@/lib/products/product-labels';
 import { formatNumber } from '@/lib/text/format-number';
 
-const PHOTO_HEIGHT_RATIO = 0.78;
+const PHOTO_HEIGHT_RATIO = 0.86;
 const ILLUSTRATION_HEIGHT = 160;
 const LONG_NAME_LENGTH = 70;
 

@@ -76,15 +76,23 @@ export const ProductCard = memo(function ProductCard({
         <Row gap="xs" wrap>
           <Badge tone="outline" label={getProductTypeLabel(product)} />
           <Badge tone="outline" label={getTargetLabel(product)} />
-          {warnings.map((warning) => (
-            <AllergenBadge key={warning.allergen} warning={warning} />
-          ))}
+
           {isUncheckedForPet(product, pet) && <Badge label={t('card.unchecked')} />}
         </Row>
         {warnings.length > 0 && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {t('card.matchedIngredients', { ingredients: matchedRawMaterials.join(', ') })}
-          </Text>
+          <Row gap="xs" wrap>
+            {warnings.map((warning) => (
+              <AllergenBadge key={warning.allergen} warning={warning} />
+            ))}
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.matchedRawMaterials}
+            >
+              {t('card.matchedIngredients', { ingredients: matchedRawMaterials.join(', ') })}
+            </Text>
+          </Row>
         )}
       </Column>
     </Touchable>
@@ -125,5 +133,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
   },
   image: { height: 'auto', borderRadius: 0 },
+  matchedRawMaterials: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
   photo: { width: '32%', minHeight: IMAGE_SIZE },
 }));

@@ -9,7 +9,7 @@ export function RankBadge({ rank }: { rank: number }) {
   const styles = useStyles();
   return (
     <View style={styles.badge}>
-      <Text variant="caption" weight="bold" color="textInverse" align="center">
+      <Text variant="caption" weight="bold" color="textOnDark" align="center">
         {rank}
       </Text>
     </View>
@@ -24,6 +24,6 @@ const useStyles = createStyles((colors) => ({
     minWidth: 24,
     padding: SPACING.xs,
     borderRadius: RADIUS.control,
-    backgroundColor: colors.backgroundInverse,
+    backgroundColor: colors.hero,
   },
 }));

@@ -49,6 +49,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.label}
         >
           {options?.title}
         </Text>
@@ -70,6 +71,8 @@ const useStyles = createStyles((colors) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.background,
   },
+  // One point below `caption`, so that five labels stay apart on a 320 dp screen.
+  label: { fontSize: 11 },
   tab: {
     flex: 1,
     alignItems: 'center',

@@ -118,7 +118,7 @@ it('names the ingredient that the selected pet avoids on a card', async () => {
   await renderForPetAvoidingChicken();
 
   expect(await screen.findByLabelText('Contains chicken')).toBeOnTheScreen();
-  expect(screen.getByText('On the label: Chicken fat')).toBeOnTheScreen();
+  expect(screen.getByText('“Chicken fat”')).toBeOnTheScreen();
 });
 
 it('marks a card whose label cannot be checked for the selected pet', async () => {
