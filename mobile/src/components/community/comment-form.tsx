@@ -55,8 +55,10 @@ export function CommentForm({ postId, editedComment, onCreated, onEditEnd }: Com
       await updateComment.mutateAsync({ ...fields, id: editedComment.id });
       endEditing();
     } else {
+      const sentLength = form.getValues('body').length;
       await createComment.mutateAsync(fields);
-      discardDraft();
+      // Text that was appended during the request starts the next comment.
+      form.reset({ body: form.getValues('body').slice(sentLength) });
       onCreated();
     }
   }
