@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NoPostsState } from '@/components/community/no-posts-state';
 import { PostList } from '@/components/community/post-list';
+import { NotificationBell } from '@/components/notifications/notification-bell';
 import { Divider } from '@/components/ui/divider';
 import { FloatingButton } from '@/components/ui/floating-button';
 import { TabHeader } from '@/components/ui/header';
@@ -35,6 +36,7 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>) {
         label={t('search.title')}
         onPress={() => navigation.navigate('PostSearch')}
       />
+      <NotificationBell />
     </>
   );
 

@@ -71,9 +71,7 @@ describe('comment input', () => {
     await sendComment();
 
     await userEvent.type(screen.getByLabelText('Comment'), 'Also');
-    await act(async () =>
-      sendResponse(createdComment),
-    );
+    await act(async () => sendResponse(createdComment));
 
     await waitFor(() => expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Also'));
   });

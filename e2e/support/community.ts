@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, type Page } from '@playwright/test';
+
+import type { CreatedPost, PostFields } from '@/lib/api/generated/types.gen';
+
+import { createMember, type Member } from './members';
+
+/** By default a Daily post with a unique title. */
+export function createPost(author: Member, fields: Partial<PostFields> = {}): Promise<CreatedPost> {
+  return author.post('/posts', {
+    board: 'daily',
+    title: `Morning walk ${randomUUID().slice(0, 8)}`,
+    body: 'We saw a heron by the pond.',
+    ...fields,
+  });
+}
+
+export async function reportPostAsNewMembers(postId: string, reportCount: number): Promise<void> {
+  for (let index = 0; index < reportCount; index += 1) {
+    const reporter = await createMember();
+    await reporter.post('/reports', {
+      targetType: 'post',
+      targetId: postId,
+      reason: 'advertising',
+    });
+  }
+}
+
+export async function sendComment(page: Page, text: string): Promise<void> {
+  const input = page.getByRole('textbox', { name: 'Comment' });
+  await input.fill(text);
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(input).toHaveValue('');
+}
+
+export async function chooseMenuAction(page: Page, menu: string, action: string): Promise<void> {
+  await page.getByRole('button', { name: menu }).click();
+  await page.getByRole('dialog', { name: menu }).getByRole('button', { name: action }).click();
+}
+
+export async function confirmAction(page: Page, label: string): Promise<void> {
+  await page.getByTestId('confirm-dialog').getByRole('button', { name: label }).click();
+}
