@@ -103,6 +103,7 @@ export function CommentForm({ postId, editedComment, onCreated, onEditEnd }: Com
               onChangeText={field.onChange}
               autoFocus={editedComment !== null}
               multiline
+              numberOfLines={field.value === '' ? 1 : undefined}
               style={styles.input}
             />
           )}
