@@ -11,7 +11,8 @@ from sniffwell.core.text import fold_text
 # This many terms of MAX_TERM_LENGTH four-byte characters fit in a TEXT column.
 MAX_TERMS_PER_POST = 1000
 # Above this many matches, a scan from the newest post fills a page sooner than the index does.
-MAX_SELECTIVE_MATCH_COUNT = 4000
+# It is multiplied by the query's term count, since each further term lengthens that scan.
+MAX_SELECTIVE_MATCH_COUNT = 2000
 # Bounds the statements of one search. Further terms still filter the result.
 MAX_COUNTED_TERM_COUNT = 4
 
@@ -41,7 +42,7 @@ def build_search_condition(session: Session, query: str) -> ColumnElement[bool]:
     conditions = [Post.search_text.like(f"% {term}%") for term in terms]
     longest_terms = sorted(terms, key=len, reverse=True)[:MAX_COUNTED_TERM_COUNT]
     for term in longest_terms:
-        if _is_selective_term(session, term):
+        if _is_selective_term(session, term, MAX_SELECTIVE_MATCH_COUNT * len(terms)):
             return and_(Post.id.in_(_select_post_ids(term)), *conditions)
     return and_(*conditions)
 
@@ -56,6 +57,6 @@ def _select_post_ids(term: str) -> Select[int]:
     return select(PostTerm.post_id).where(PostTerm.term.like(f"{term}%"))
 
 
-def _is_selective_term(session: Session, term: str) -> bool:
-    excess_match = _select_post_ids(term).offset(MAX_SELECTIVE_MATCH_COUNT).limit(1)
+def _is_selective_term(session: Session, term: str, max_match_count: int) -> bool:
+    excess_match = _select_post_ids(term).offset(max_match_count).limit(1)
     return session.scalar(excess_match) is None

@@ -6,7 +6,7 @@ from sniffwell.community.models import PostTerm
 from tests.support.community import build_post_fields, create_post, list_post_titles
 
 
-@pytest.mark.parametrize("max_selective_match_count", [0, 4000], ids=["scan", "index"])
+@pytest.mark.parametrize("max_selective_match_count", [0, 2000], ids=["scan", "index"])
 @pytest.mark.parametrize(
     ("query", "expected_titles"),
     [
