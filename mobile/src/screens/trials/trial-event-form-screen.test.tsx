@@ -7,6 +7,8 @@ import { buildProductPage, buildProductSummary } from '@/test-support/product-bu
 import { renderScreen } from '@/test-support/render-screen';
 import { buildModeratorTrialEvent } from '@/test-support/trial-builders';
 
+jest.useFakeTimers({ now: new Date(2026, 3, 1) });
+
 const account = buildAccount({ role: 'moderator' });
 
 async function renderOpenEventForm() {
@@ -16,10 +18,7 @@ async function renderOpenEventForm() {
 }
 
 describe('TrialEventFormScreen', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('creates a draft whose title and dates follow the product and the week', async () => {
-    jest.useFakeTimers({ now: new Date(2026, 3, 1) });
     mockApi('GET /products', buildProductPage([buildProductSummary()]));
     mockApi('POST /moderator/trials', buildModeratorTrialEvent());
     await renderScreen('TrialEventForm', { account });
