@@ -3,7 +3,12 @@ import type { Page } from '@playwright/test';
 import { addPhoto } from './support/device';
 import { expect, test } from './support/fixtures';
 import { MODERATOR_EMAIL } from './support/members';
-import { createProduct, generateProductName, getRequestCard, openQueuedRequest } from './support/moderation';
+import {
+  createProduct,
+  generateProductName,
+  getRequestCard,
+  openQueuedRequest,
+} from './support/moderation';
 
 async function sendRequest(page: Page, productName: string): Promise<void> {
   await page.getByRole('button', { name: 'Send request' }).click();
@@ -15,7 +20,10 @@ async function approveRequest(page: Page): Promise<void> {
   await expect(page.getByText('Approved. The product is up to date.')).toBeVisible();
 }
 
-test('a product requested from an empty search appears after approval', async ({ page, signIn }) => {
+test('a product requested from an empty search appears after approval', async ({
+  page,
+  signIn,
+}) => {
   const name = generateProductName();
   const member = await signIn();
   await page.goto(`/products?query=${name}`);
@@ -45,7 +53,10 @@ test('a product requested from an empty search appears after approval', async ({
   await expect(page.getByRole('button', { name: /photo 1 of 1/i })).toBeVisible();
 });
 
-test('a value added from a "no data" row gets a verdict after approval', async ({ page, signIn }) => {
+test('a value added from a "no data" row gets a verdict after approval', async ({
+  page,
+  signIn,
+}) => {
   const product = await createProduct();
   const calciumRow = page.getByTestId('nutrient-calcium');
   await signIn();
@@ -84,7 +95,11 @@ test('an amended correction changes the product', async ({ page, signIn }) => {
   await expect(page.getByTestId('nutrient-protein')).toContainText('30.0% DM');
 });
 
-test('a request arrives in the open queue, and its rejection note reaches the member', async ({ page, signIn, createMember }) => {
+test('a request arrives in the open queue, and its rejection note reaches the member', async ({
+  page,
+  signIn,
+  createMember,
+}) => {
   const name = generateProductName();
   const member = await createMember();
   await signIn(MODERATOR_EMAIL);
@@ -92,7 +107,13 @@ test('a request arrives in the open queue, and its rejection note reaches the me
   await page.getByRole('tab', { name: /^Requests \d/ }).click();
   await expect(page.getByTestId('request-card').first()).toBeVisible();
 
-  await member.post('/catalogue-requests', { type: 'newProduct', brand: 'Quillby', name, category: 'toy', species: 'cat' });
+  await member.post('/catalogue-requests', {
+    type: 'newProduct',
+    brand: 'Quillby',
+    name,
+    category: 'toy',
+    species: 'cat',
+  });
   await getRequestCard(page, name).click();
   await page.getByLabel('Note to the member').fill('We couldn’t find this on sale.');
   await page.getByRole('button', { name: 'Decline' }).click();

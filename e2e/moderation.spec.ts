@@ -23,7 +23,11 @@ test('a product edit reaches the Product screen and the audit log', async ({ pag
   await expect(page.getByTestId('nutrient-protein')).toContainText('30.0% DM');
 });
 
-test('a suspended member sees the reason until reinstatement', async ({ page, signIn, createMember }) => {
+test('a suspended member sees the reason until reinstatement', async ({
+  page,
+  signIn,
+  createMember,
+}) => {
   const { account } = await createMember();
   const moderator = await signIn(MODERATOR_EMAIL);
   await page.goto('/moderator/members');

@@ -6,6 +6,7 @@ from dev.sample_data.community.loading import load_community
 from dev.sample_data.context import SampleContext
 from dev.sample_data.donations import load_donations
 from dev.sample_data.members import load_members
+from dev.sample_data.moderation import load_moderation
 from dev.sample_data.notifications import load_read_notifications
 from dev.sample_data.products.loading import load_products
 from dev.sample_data.reports import load_reports
@@ -23,6 +24,7 @@ LOADING_STEPS = [
     load_reports,
     load_trials,
     load_donations,
+    load_moderation,
     load_read_notifications,
 ]
 

@@ -13,7 +13,9 @@ test('product requests', async ({ page, signIn }) => {
   await page.getByLabel('Barcode (optional)').fill('2000000000015');
   await expect(page.getByText('We already have this one')).toBeVisible();
   await captureScreen(page, 'product-request-form');
-  await page.getByLabel('Ingredient list').fill('Salmon (26,5%), brown rice, peas, vitamins [A, D3, E], salmon oil 1,2%');
+  await page
+    .getByLabel('Ingredient list')
+    .fill('Salmon (26,5%), brown rice, peas, vitamins [A, D3, E], salmon oil 1,2%');
   await expect(page.getByText('We read 5 ingredients')).toBeVisible();
   await page.getByLabel('Protein').fill('24');
   await captureScreen(page, 'product-request-form-label');
@@ -37,7 +39,9 @@ test('request decision', async ({ page, signIn }) => {
   await signIn(MODERATOR_EMAIL);
   await openQueuedRequest(page, 'Lamb & Brown Rice');
   await captureScreen(page, 'moderator-request');
-  await page.getByTestId('change-protein').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await page
+    .getByTestId('change-protein')
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'moderator-request-changes');
   await page.getByRole('button', { name: 'Amend' }).click();
   await expect(page.getByLabel('Product name')).toBeInViewport();

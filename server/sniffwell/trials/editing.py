@@ -26,7 +26,7 @@ def create_event(
     event = TrialEvent()
     _save_fields(session, clock, event, fields)
     action = AuditAction.TRIAL_EVENT_CREATED
-    record_event_action(session, clock, moderator, action, event, {}, _read_fields(event))
+    record_event_action(session, clock, moderator, action, event, {}, _build_snapshot(event))
     return event
 
 
@@ -37,11 +37,11 @@ def update_event(
     event = _lock_event_version(session, event_id, update.version)
     if event.is_published:
         _check_published_edit(clock, event, update)
-    before = _read_fields(event)
+    before = _build_snapshot(event)
     event.version += 1
     _save_fields(session, clock, event, update)
     action = AuditAction.TRIAL_EVENT_UPDATED
-    record_event_action(session, clock, moderator, action, event, before, _read_fields(event))
+    record_event_action(session, clock, moderator, action, event, before, _build_snapshot(event))
     return event
 
 
@@ -76,7 +76,7 @@ def delete_event(session: Session, clock: Clock, moderator_id: int, event_id: in
     if event.applicant_count > 0 or (event.is_published and has_deadline_passed(clock, event)):
         raise TrialStatusError(f"event_id={event.id} has applicants or is past apply_until")
     action = AuditAction.TRIAL_EVENT_DELETED
-    record_event_action(session, clock, moderator, action, event, _read_fields(event), {})
+    record_event_action(session, clock, moderator, action, event, _build_snapshot(event), {})
     session.delete(event)
 
 
@@ -120,6 +120,10 @@ def _check_schedule(clock: Clock, fields: TrialEventFields) -> None:
 
 def _read_fields(event: TrialEvent) -> TrialEventFields:
     return TrialEventFields.model_validate(event, from_attributes=True)
+
+
+def _build_snapshot(event: TrialEvent) -> dict[str, object]:
+    return {**_read_fields(event).model_dump(mode="json"), "productName": event.product.full_name}
 
 
 def _save_fields(
