@@ -32,7 +32,7 @@ export function NotificationRow({ notification }: { notification: NotificationDe
       <IconCircle {...NOTIFICATION_APPEARANCE[type]} />
       <Column fill gap="xxs">
         <Text weight="semibold">{t(`types.${type}.title`)}</Text>
-        <Text variant="label" weight="regular" color="textSecondary" numberOfLines={3}>
+        <Text variant="label" weight="regular" color="textSecondary">
           {t(`types.${type}.message`, { subject: subjectTitle })}
         </Text>
         <Text variant="caption" color="textSecondary">
