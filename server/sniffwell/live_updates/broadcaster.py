@@ -15,7 +15,7 @@ from sniffwell.live_updates.topics import Topic, fetch_private_topics
 
 MAX_SUBSCRIBER_COUNT = 5000
 POLL_INTERVAL_SECONDS = 0.2
-POLLS_PER_TOKEN_CHECK = 10
+POLLS_PER_TOKEN_CHECK = 25
 RETRY_DELAY_SECONDS = 1
 
 logger = structlog.get_logger()

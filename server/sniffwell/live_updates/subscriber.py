@@ -30,6 +30,8 @@ class Subscriber:
 
     def queue_changes(self, changed_topics: set[Topic]) -> None:
         """Queue the subscribed part of changed_topics. A new subscriber gets all of its topics."""
+        if not changed_topics and not self.is_new:
+            return
         subscribed_topics = self.public_topics | self.private_topics
         topics = subscribed_topics if self.is_new else subscribed_topics & changed_topics
         if topics or self.is_new:
