@@ -5,6 +5,8 @@ from sqlalchemy import select
 from dev.sample_data.community.loading import load_community
 from dev.sample_data.context import SampleContext
 from dev.sample_data.donations import load_donations
+from dev.sample_data.error_reports import load_error_reports
+from dev.sample_data.inquiries import load_inquiries
 from dev.sample_data.members import load_members
 from dev.sample_data.moderation import load_moderation
 from dev.sample_data.notifications import load_read_notifications
@@ -25,6 +27,8 @@ LOADING_STEPS = [
     load_trials,
     load_donations,
     load_moderation,
+    load_inquiries,
+    load_error_reports,
     load_read_notifications,
 ]
 

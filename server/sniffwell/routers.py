@@ -11,6 +11,9 @@ from sniffwell.community.router import router as community_router
 from sniffwell.core.health import router as health_router
 from sniffwell.dictionary.router import router as dictionary_router
 from sniffwell.donations.router import router as donations_router
+from sniffwell.error_reports.router import router as error_reports_router
+from sniffwell.inquiries.moderator_router import router as inquiries_moderator_router
+from sniffwell.inquiries.router import router as inquiries_router
 from sniffwell.live_updates.router import router as live_updates_router
 from sniffwell.media.router import router as media_router
 from sniffwell.moderator_console.router import router as moderator_console_router
@@ -18,6 +21,8 @@ from sniffwell.notifications.router import router as notifications_router
 from sniffwell.pets.router import router as pets_router
 from sniffwell.points.router import router as points_router
 from sniffwell.products.router import router as products_router
+from sniffwell.public_pages.deletion_router import router as public_pages_deletion_router
+from sniffwell.public_pages.router import router as public_pages_router
 from sniffwell.recommendations.router import router as recommendations_router
 from sniffwell.reports.moderator_router import router as reports_moderator_router
 from sniffwell.reports.router import router as reports_router
@@ -37,13 +42,18 @@ ROUTERS = [
     community_router,
     dictionary_router,
     donations_router,
+    error_reports_router,
     health_router,
+    inquiries_moderator_router,
+    inquiries_router,
     live_updates_router,
     media_router,
     moderator_console_router,
     notifications_router,
     pets_router,
     points_router,
+    public_pages_deletion_router,
+    public_pages_router,
     recommendations_router,
     reports_moderator_router,
     reports_router,

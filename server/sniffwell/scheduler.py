@@ -9,6 +9,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from sniffwell.auth.jobs import delete_expired_credentials
 from sniffwell.core.dependencies import Dependencies
 from sniffwell.core.jobs import delete_expired_rate_limit_counters
+from sniffwell.error_reports.jobs import delete_expired_error_reports
 from sniffwell.idempotency.jobs import delete_expired_idempotency_records
 from sniffwell.live_updates.jobs import delete_expired_live_updates
 from sniffwell.media.jobs import delete_expired_uploads
@@ -25,6 +26,7 @@ JOB_THREAD_COUNT = 2
 JOB_INTERVALS: JobIntervals = {
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_delivery_addresses: timedelta(minutes=1),
+    delete_expired_error_reports: timedelta(hours=1),
     delete_expired_idempotency_records: timedelta(hours=1),
     delete_expired_live_updates: timedelta(minutes=5),
     delete_expired_rate_limit_counters: timedelta(hours=1),

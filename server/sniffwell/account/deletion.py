@@ -8,6 +8,7 @@ from sniffwell.community.account_deletion import erase_community_data
 from sniffwell.core.clock import Clock
 from sniffwell.core.settings import ApiSettings
 from sniffwell.idempotency.service import delete_idempotency_records
+from sniffwell.inquiries.service import delete_inquiries
 from sniffwell.media.service import expire_user_uploads
 from sniffwell.notifications.service import delete_notifications
 from sniffwell.pets.service import delete_pets
@@ -32,6 +33,7 @@ def delete_account(
     clear_review_photos(session, user.id)
     erase_community_data(session, clock, user.id, delete_content=delete_content)
     delete_catalogue_requests(session, clock, user.id)
+    delete_inquiries(session, clock, user.id)
     erase_suspension_data(session, user.id)
     delete_pets(session, user.id)
     delete_saved_products(session, user.id)

@@ -5,8 +5,8 @@ from alembic import op
 
 from sniffwell.core.models import UtcDateTime
 
-revision = "0018"
-down_revision = "0017"
+revision = "0020"
+down_revision = "0019"
 
 
 def upgrade() -> None:
