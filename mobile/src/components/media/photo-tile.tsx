@@ -37,7 +37,8 @@ export function PhotoTile({ photo, index, onRemove }: PhotoTileProps) {
             progress={upload.progress}
             label={t('uploading', { number })}
             height={4}
-            color="accent"
+            color="heroAccent"
+            trackColor="heroTrack"
           />
         </View>
       )}
