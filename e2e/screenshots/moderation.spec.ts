@@ -5,6 +5,9 @@ import { getRequestCard, openQueuedRequest } from '../support/moderation';
 
 test('product requests', async ({ page, signIn }) => {
   await signIn(MEMBER_EMAIL);
+  await page.goto('/products/1');
+  await page.getByRole('button', { name: 'Add from the label' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'product-request-link');
   await page.goto('/product-requests');
   await expect(page.getByText('In review')).toBeVisible();
   await captureScreen(page, 'product-requests');
@@ -18,6 +21,7 @@ test('product requests', async ({ page, signIn }) => {
     .fill('Salmon (26,5%), brown rice, peas, vitamins [A, D3, E], salmon oil 1,2%');
   await expect(page.getByText('We read 5 ingredients')).toBeVisible();
   await page.getByLabel('Protein').fill('24');
+  await page.getByLabel('Energy').fill('3,650');
   await captureScreen(page, 'product-request-form-label');
 });
 

@@ -50,9 +50,11 @@ def test_moderator_operations_refuse_suspended_moderator(moderator):
 
 
 def test_only_public_write_operations_admit_guest(client):
+    """The public deletion page also admits guests; it is HTML and not in the OpenAPI file."""
     errors = collect_errors(client.request, WRITE_OPERATIONS)
 
     assert {operation for operation, (status, _) in errors.items() if status != 401} == {
         ("POST", "/auth/request-code"),
         ("POST", "/auth/verify"),
+        ("POST", "/error-reports"),
     }

@@ -28,6 +28,9 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(
+        op.f("ix_audit_entries_created_at"), "audit_entries", ["created_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_audit_entries_moderator_id"), "audit_entries", ["moderator_id"], unique=False
     )
     op.create_index(

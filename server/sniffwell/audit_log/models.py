@@ -42,6 +42,6 @@ class AuditEntry(Base):
     subject_title: Mapped[str] = mapped_column(String(MAX_SUBJECT_TITLE_LENGTH))
     before: Mapped[dict[str, JsonValue]] = mapped_column(JSON)
     after: Mapped[dict[str, JsonValue]] = mapped_column(JSON)
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
 
     moderator: Mapped[User] = relationship()

@@ -43,7 +43,8 @@ def record_moderator_action(
 
 def list_audit_entries(session: Session, cursor: str | None) -> AuditEntryPage:
     statement = select(AuditEntry).options(selectinload(AuditEntry.moderator))
-    entries, next_cursor = fetch_page(session, statement, [AuditEntry.id], cursor)
+    sort_columns = (AuditEntry.created_at, AuditEntry.id)
+    entries, next_cursor = fetch_page(session, statement, sort_columns, cursor)
     return AuditEntryPage(items=entries, next_cursor=next_cursor)
 
 

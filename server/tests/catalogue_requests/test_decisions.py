@@ -19,78 +19,78 @@ from tests.support.responses import get_body, get_error
 
 
 @pytest.fixture
-def product(client):
+def dog_food(client):
     return create_product(client)
 
 
-def edit_product(moderator, product, **changes):
-    body = build_label_body(product, version=product["version"], **changes)
-    return get_body(moderator.put(f"/moderator/products/{product['id']}", json=body))
+def edit_product(moderator, dog_food, **changes):
+    body = build_label_body(dog_food, version=dog_food["version"], **changes)
+    return get_body(moderator.put(f"/moderator/products/{dog_food['id']}", json=body))
 
 
 def test_approval_creates_requested_product(client, member, moderator):
     request = approve_request(moderator, create_request(member, name="Duck Stew"))
 
-    product = get_product(client, request["product"])
-    assert (product["name"], product["source"]) == ("Duck Stew", "request")
+    dog_food = get_product(client, request["product"])
+    assert (dog_food["name"], dog_food["source"]) == ("Duck Stew", "request")
 
 
-def test_approval_applies_ingredient_request(client, member, moderator, product):
+def test_approval_applies_ingredient_request(client, member, moderator, dog_food):
     request = create_request(
-        member, product, type="ingredient", rawMaterials=["Duck"], analysis={"calcium": 0.9}
+        member, dog_food, type="ingredient", rawMaterials=["Duck"], analysis={"calcium": 0.9}
     )
 
     approve_request(moderator, request)
 
-    stored = get_product(client, product)
+    stored = get_product(client, dog_food)
     assert (stored["rawMaterials"], stored["analysis"]["calcium"]) == (["Duck"], 0.9)
 
 
-def test_approval_can_clear_a_value(client, member, moderator, product):
-    approve_request(moderator, create_request(member, product, analysis={"ash": None}))
+def test_approval_can_clear_a_value(client, member, moderator, dog_food):
+    approve_request(moderator, create_request(member, dog_food, analysis={"ash": None}))
 
-    assert get_product(client, product)["analysis"]["ash"] is None
-
-
-def test_approval_stores_amended_value(client, member, moderator, product):
-    approve_request(moderator, create_request(member, product, brand="oakbran"), brand="Oakbarn")
-
-    assert get_product(client, product)["brand"] == "Oakbarn"
+    assert get_product(client, dog_food)["analysis"]["ash"] is None
 
 
-def test_approval_without_difference_leaves_product_unchanged(client, member, moderator, product):
-    approve_request(moderator, create_request(member, product, memberNote="Is this right?"))
+def test_approval_stores_amended_value(client, member, moderator, dog_food):
+    approve_request(moderator, create_request(member, dog_food, brand="oakbran"), brand="Oakbarn")
 
-    assert get_product(client, product) == product
+    assert get_product(client, dog_food)["brand"] == "Oakbarn"
 
 
-def test_approval_keeps_newer_edit_of_another_nutrient(client, member, moderator, product):
-    request = create_request(member, product, analysis={"fat": 15})
-    edit_product(moderator, product, analysis={"protein": 26})
+def test_approval_without_difference_leaves_product_unchanged(client, member, moderator, dog_food):
+    approve_request(moderator, create_request(member, dog_food, memberNote="Is this right?"))
+
+    assert get_product(client, dog_food) == dog_food
+
+
+def test_approval_keeps_newer_edit_of_another_nutrient(client, member, moderator, dog_food):
+    request = create_request(member, dog_food, analysis={"fat": 15})
+    edit_product(moderator, dog_food, analysis={"protein": 26})
 
     approve_request(moderator, request)
 
-    analysis = get_product(client, product)["analysis"]
+    analysis = get_product(client, dog_food)["analysis"]
     assert (analysis["protein"], analysis["fat"]) == (26, 15)
 
 
-def test_detail_names_fields_edited_since_request(member, moderator, product):
-    request = create_request(member, product, brand="Oakbarn", analysis={"fat": 15, "ash": 6})
+def test_detail_names_fields_edited_since_request(member, moderator, dog_food):
+    request = create_request(member, dog_food, brand="Oakbarn", analysis={"fat": 15, "ash": 6})
 
-    edit_product(moderator, product, analysis={"fat": 16, "ash": 6})
+    edit_product(moderator, dog_food, analysis={"fat": 16, "ash": 6})
 
     assert get_request_detail(moderator, request)["conflictingFieldNames"] == ["fat"]
 
 
-def test_approval_of_stale_product_version_is_conflict(member, moderator, product):
-    detail = get_request_detail(moderator, create_request(member, product, brand="Oakbarn"))
-    edit_product(moderator, product, name="Renamed")
+def test_approval_of_stale_product_version_is_conflict(member, moderator, dog_food):
+    detail = get_request_detail(moderator, create_request(member, dog_food, brand="Oakbarn"))
+    edit_product(moderator, dog_food, name="Renamed")
 
     assert get_error(post_approval(moderator, detail)) == (409, "EDIT_CONFLICT")
 
 
-def test_approval_of_correction_requires_product_version(member, moderator, product):
-    detail = get_request_detail(moderator, create_request(member, product, brand="Oakbarn"))
+def test_approval_of_correction_requires_product_version(member, moderator, dog_food):
+    detail = get_request_detail(moderator, create_request(member, dog_food, brand="Oakbarn"))
 
     response = post_approval(moderator, detail, productVersion=None)
 
@@ -105,13 +105,13 @@ def test_failed_product_write_leaves_request_pending(client, member, moderator):
     assert list_own_requests(member)[0]["status"] == "pending"
 
 
-def test_only_adopted_photos_become_product_photos(client, member, moderator, product):
+def test_only_adopted_photos_become_product_photos(client, member, moderator, dog_food):
     photo_urls = [upload_image(member), upload_image(member)]
-    request = create_request(member, product, photoUrls=photo_urls)
+    request = create_request(member, dog_food, photoUrls=photo_urls)
 
     approve_request(moderator, request, adoptedPhotoUrls=photo_urls[1:])
 
-    assert get_product(client, product)["imageUrls"] == photo_urls[1:]
+    assert get_product(client, dog_food)["imageUrls"] == photo_urls[1:]
 
 
 def test_photo_outside_request_cannot_be_adopted(member, moderator):
@@ -122,10 +122,10 @@ def test_photo_outside_request_cannot_be_adopted(member, moderator):
     assert get_error(response) == (422, "VALIDATION_FAILED")
 
 
-def test_adoption_cannot_exceed_ten_product_photos(member, moderator, product):
-    edit_product(moderator, product, imageUrls=[upload_image(moderator) for _ in range(10)])
+def test_adoption_cannot_exceed_ten_product_photos(member, moderator, dog_food):
+    edit_product(moderator, dog_food, imageUrls=[upload_image(moderator) for _ in range(10)])
     photo_urls = [upload_image(member)]
-    detail = get_request_detail(moderator, create_request(member, product, photoUrls=photo_urls))
+    detail = get_request_detail(moderator, create_request(member, dog_food, photoUrls=photo_urls))
 
     response = post_approval(moderator, detail, adoptedPhotoUrls=photo_urls)
 
@@ -155,8 +155,8 @@ def test_each_decision_notifies_member(member, moderator):
     ]
 
 
-def test_approval_is_audited_with_values_before_and_after(member, moderator, product):
-    approve_request(moderator, create_request(member, product, brand="Oakbarn"))
+def test_approval_is_audited_with_values_before_and_after(member, moderator, dog_food):
+    approve_request(moderator, create_request(member, dog_food, brand="Oakbarn"))
 
     [entry] = list_audit_entries(moderator)
     assert entry["action"] == "catalogueRequestApproved"

@@ -31,3 +31,12 @@ it('reports a replaced photo', () => {
 
   expect(changes).toMatchObject([{ before: ['1 photo'], after: ['Replaced'] }]);
 });
+
+it('keeps two unchanged list items on each side of a change', () => {
+  const [change] = listFieldChanges(
+    { rawMaterials: [...'abcdef'] },
+    { rawMaterials: [...'abcXdef'] },
+  );
+
+  expect(change).toMatchObject({ before: [...'…bcde…'], after: [...'…bcXde…'] });
+});

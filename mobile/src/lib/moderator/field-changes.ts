@@ -14,6 +14,9 @@ export interface FieldChange {
 }
 
 const FIELD_NAMES = Object.keys(FIELD_FORMATTERS) as FieldName[];
+/** The unchanged list items that stay visible on each side of a change. */
+const CONTEXT_ITEM_COUNT = 2;
+const ELLIPSIS = '…';
 
 function getFieldLabel(name: FieldName): string {
   return i18n.t(`moderator:fields.${name}`);
@@ -40,8 +43,10 @@ export function listFieldChanges(before: Snapshot, after: Snapshot): FieldChange
     return {
       name,
       label: getFieldLabel(name),
-      before: name in flatBefore ? beforeTexts : null,
-      after: isReplaced ? [i18n.t('moderator:changes.replaced')] : afterTexts,
+      before: name in flatBefore ? elideSharedEnds(beforeTexts, afterTexts) : null,
+      after: isReplaced
+        ? [i18n.t('moderator:changes.replaced')]
+        : elideSharedEnds(afterTexts, beforeTexts),
     };
   });
 }
@@ -56,6 +61,27 @@ function listValues(value: unknown): string[] {
 
 function formatValues(name: FieldName, values: string[]): string[] {
   return values.length === 0 ? [] : FIELD_FORMATTERS[name](values);
+}
+
+/** Shortens the start and end that `texts` shares with `otherTexts`, as a diff does. */
+function elideSharedEnds(texts: string[], otherTexts: string[]): string[] {
+  const prefixLength = getSharedPrefixLength(texts, otherTexts);
+  const suffixLength = getSharedPrefixLength(
+    texts.slice(prefixLength).reverse(),
+    otherTexts.slice(prefixLength).reverse(),
+  );
+  const startIndex = Math.max(prefixLength - CONTEXT_ITEM_COUNT, 0);
+  const endIndex = texts.length - suffixLength + CONTEXT_ITEM_COUNT;
+  return [
+    ...(startIndex > 0 ? [ELLIPSIS] : []),
+    ...texts.slice(startIndex, endIndex),
+    ...(endIndex < texts.length ? [ELLIPSIS] : []),
+  ];
+}
+
+function getSharedPrefixLength(first: string[], second: string[]): number {
+  const mismatchIndex = first.findIndex((text, index) => text !== second[index]);
+  return mismatchIndex === -1 ? first.length : mismatchIndex;
 }
 
 function areListsEqual(first: string[], second: string[]): boolean {

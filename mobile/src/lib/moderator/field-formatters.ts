@@ -91,6 +91,5 @@ export const FIELD_FORMATTERS = {
   status: formatStatuses,
   hiddenReason: formatStatuses,
   reportStatus: formatStatuses,
-  reply: formatTexts,
   staffNote: formatTexts,
 };
