@@ -21,7 +21,7 @@ export function buildTextSchema(minLength: number, maxLength: number): z.ZodStri
 }
 
 /** Accepts a decimal point or comma. Returns null for blank text and NaN for invalid text. */
-export function parseDecimal(text: string): number | null {
+function parseDecimal(text: string): number | null {
   const trimmedText = text.trim();
   if (trimmedText === '') return null;
   return DECIMAL_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : NaN;
