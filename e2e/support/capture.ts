@@ -29,9 +29,14 @@ async function waitUntilLoaded(page: Page): Promise<void> {
   );
 }
 
-/** Saves a screenshot of the loaded screen, and checks its labels and contrast. */
+/** Captures a screen of the app once it has loaded. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await waitUntilLoaded(page);
+  await captureLoadedPage(page, name);
+}
+
+/** Saves a screenshot, and checks the page's labels and contrast. */
+export async function captureLoadedPage(page: Page, name: string): Promise<void> {
   const { variant } = test.info().project.metadata;
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, 'screenshots', variant, `${name}.png`),

@@ -86,6 +86,7 @@ export type FullScreenParamList = {
   ModeratorRequest: { requestId: string };
 
   InquiryForm: undefined;
+  ModeratorInquiry: { inquiryId: string };
 };
 
 export type TabRootName = 'Home' | 'Catalogue' | 'Dictionary' | 'Community' | 'MyPage';

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { SignInResult } from '@/lib/api/generated/types.gen';
+import type { ErrorSource, SignInResult } from '@/lib/api/generated/types.gen';
 
 export interface TokenStorage {
   readToken: () => Promise<string | null>;
@@ -37,6 +37,12 @@ export interface DatePickerProps {
   onCancel: () => void;
 }
 
+export type UnhandledErrorListener = (
+  error: unknown,
+  source: ErrorSource,
+  isFatal?: boolean,
+) => Promise<void>;
+
 /** What an entry point hands to `App`. */
 export interface Dependencies {
   /** The API's origin, with no trailing slash. */
@@ -45,6 +51,7 @@ export interface Dependencies {
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
   openSystemSettings: () => Promise<void>;
+  watchUnhandledErrors: (listener: UnhandledErrorListener) => void;
   /** A modal picker that is open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   /** One banner, as wide as its parent. Only Home renders it. */

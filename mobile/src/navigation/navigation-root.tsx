@@ -4,11 +4,13 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from '@/components/error-reports/error-boundary';
 import { UiProvider } from '@/components/ui/ui-provider';
 import { useNavigationTheme } from '@/hooks/use-navigation-theme';
 import { i18n } from '@/lib/i18n/i18n';
 import { navigationRef } from '@/lib/navigation/navigation-ref';
 import { queryClient } from '@/lib/query/query-client';
+import { RecoveryScreen } from '@/screens/error-reports/recovery-screen';
 
 import { linking } from './linking';
 import { RootStack } from './root-stack';
@@ -26,13 +28,24 @@ export function NavigationRoot({ initialState }: { initialState?: InitialState }
               linking={linking}
               initialState={initialState}
             >
-              <UiProvider>
-                <RootStack />
-              </UiProvider>
+              {/* Outside UiProvider, which renders the content of sheets and dialogs. */}
+              <ErrorBoundary renderFallback={renderRecoveryScreen}>
+                <UiProvider>
+                  <RootStack />
+                </UiProvider>
+              </ErrorBoundary>
             </NavigationContainer>
           </QueryClientProvider>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+function renderRecoveryScreen(resetBoundary: () => void) {
+  return (
+    <UiProvider>
+      <RecoveryScreen onRestart={resetBoundary} />
+    </UiProvider>
   );
 }

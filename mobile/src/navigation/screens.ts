@@ -20,8 +20,13 @@ import { CampaignFormScreen } from '@/screens/donations/campaign-form-screen';
 import { CampaignScreen } from '@/screens/donations/campaign-screen';
 import { CampaignsScreen } from '@/screens/donations/campaigns-screen';
 import { ModeratorCampaignsScreen } from '@/screens/donations/moderator-campaigns-screen';
+import { ModeratorErrorReportsScreen } from '@/screens/error-reports/moderator-error-reports-screen';
 import { HomeScreen } from '@/screens/home/home-screen';
 import { SearchScreen } from '@/screens/home/search-screen';
+import { InquiriesScreen } from '@/screens/inquiries/inquiries-screen';
+import { InquiryFormScreen } from '@/screens/inquiries/inquiry-form-screen';
+import { ModeratorInquiryScreen } from '@/screens/inquiries/moderator-inquiry-screen';
+import { LegalDocumentScreen } from '@/screens/legal/legal-document-screen';
 import { AuditLogScreen } from '@/screens/moderator/audit-log-screen';
 import { ModeratorMembersScreen } from '@/screens/moderator/moderator-members-screen';
 import { ModeratorProductsScreen } from '@/screens/moderator/moderator-products-screen';
@@ -81,9 +86,11 @@ export const TAB_SCREENS: Record<TabRootName, ScreenDefinition[]> = {
     defineScreen('MyReviews', MyReviewsScreen, 'my-reviews'),
     defineScreen('Settings', SettingsScreen, 'settings'),
     defineScreen('CatalogueRequests', CatalogueRequestsScreen, 'product-requests'),
+    defineScreen('Inquiries', InquiriesScreen, 'inquiries'),
     defineScreen('Moderator', ModeratorScreen, 'moderator'),
     defineScreen('ModeratorProducts', ModeratorProductsScreen, 'moderator/products'),
     defineScreen('ModeratorMembers', ModeratorMembersScreen, 'moderator/members'),
+    defineScreen('ModeratorErrorReports', ModeratorErrorReportsScreen, 'moderator/error-reports'),
     defineScreen('AuditLog', AuditLogScreen, 'moderator/audit-log'),
     defineScreen('ModeratorCampaigns', ModeratorCampaignsScreen, 'moderator/campaigns'),
     defineScreen('ModeratorDictionary', ModeratorDictionaryScreen, 'moderator/food-guide'),
@@ -99,9 +106,11 @@ export const FULL_SCREENS = [
   defineScreen('Product', ProductScreen, 'products/:productId'),
   defineScreen('ProductReviews', ProductReviewsScreen, 'products/:productId/reviews'),
   defineScreen('Campaign', CampaignScreen, 'campaigns/:campaignId'),
+  defineScreen('LegalDocument', LegalDocumentScreen, 'legal/:documentType(terms|privacy)'),
   defineScreen('Licenses', LicensesScreen, 'licenses'),
   defineScreen('Post', PostScreen, 'posts/:postId'),
   defineScreen('Trial', TrialScreen, 'trials/:eventId'),
+  defineScreen('ModeratorInquiry', ModeratorInquiryScreen, 'moderator/inquiries/:inquiryId'),
   defineScreen('ModeratorRequest', ModeratorRequestScreen, 'moderator/requests/:requestId'),
   defineScreen('ModeratorTrial', ModeratorTrialScreen, 'moderator/trials/:eventId'),
 ];
@@ -122,6 +131,7 @@ export const FORM_SCREENS = [
     'request-form/:type(newProduct|ingredient|correction)',
   ),
   defineScreen('ProductForm', ProductFormScreen, 'product-form'),
+  defineScreen('InquiryForm', InquiryFormScreen, 'inquiry-form'),
   defineScreen('PostForm', PostFormScreen, 'post-form'),
   defineScreen('TrialApplicationForm', TrialApplicationFormScreen, 'trials/:eventId/apply'),
   defineScreen(

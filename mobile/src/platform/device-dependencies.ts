@@ -7,12 +7,14 @@ import { DatePicker } from './date-picker';
 import { photoPicker } from './photo-picker';
 import { photoStorage } from './photo-storage';
 import { tokenStorage } from './token-storage';
+import { watchUnhandledErrors } from './unhandled-errors';
 
 export const deviceDependencies: Omit<Dependencies, 'apiUrl'> = {
   tokenStorage,
   photoPicker,
   photoStorage,
   openSystemSettings: openSettings,
+  watchUnhandledErrors,
   DatePicker,
   AdSlot,
 };

@@ -35,6 +35,7 @@ export const testDependencies = {
     buildUploadBody: async () => new FormData(),
   },
   openSystemSettings: jest.fn(async () => undefined),
+  watchUnhandledErrors: jest.fn(),
   DatePicker,
   AdSlot,
 } satisfies Dependencies;

@@ -29,80 +29,194 @@
   }
 }
 
-* { box-sizing: border-box; margin: 0; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
 
 body {
-  display: flex; flex-direction: column; min-height: 100dvh;
-  background: var(--background); color: var(--text-secondary);
-  font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: anywhere;
+  display: flex;
+  flex-direction: column;
+  min-height: 100dvh;
+  background: var(--background);
+  color: var(--text-secondary);
+  font:
+    1rem/1.5 system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
 }
 
-header, main, footer { padding-inline: max(1rem, 50% - 19rem); }
+header,
+main,
+footer {
+  padding-inline: max(1rem, 50% - 19rem);
+}
 
 header {
-  display: flex; align-items: center; gap: 0.5rem; min-height: 3.5rem;
-  border-bottom: 1px solid var(--divider); color: var(--primary); font-size: 1.25rem; font-weight: 700;
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  min-height: 3.5rem;
+  border-bottom: 1px solid var(--divider);
+  color: var(--primary);
+  font-size: 1.25rem;
+  font-weight: 700;
 }
 
-header g { fill: var(--text-on-primary); }
+header g {
+  fill: var(--text-on-primary);
+}
 
-main { flex: 1; padding-block: 1.5rem 2.5rem; }
+main {
+  flex: 1;
+  padding-block: 1.5rem 2.5rem;
+}
 
-footer { padding-block: 0.5rem 1.5rem; border-top: 1px solid var(--divider); font-size: 0.875rem; }
+footer {
+  padding-block: 0.5rem 1.5rem;
+  border-top: 1px solid var(--divider);
+  font-size: 0.875rem;
+}
 
-nav { display: flex; flex-wrap: wrap; column-gap: 1.5rem; }
+nav {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 1.5rem;
+}
 
-nav a { padding-block: 0.75rem; text-decoration: none; }
+nav a {
+  padding-block: 0.75rem;
+  text-decoration: none;
+}
 
-h1, h2, label, strong { color: var(--text-primary); }
+h1,
+h2,
+label,
+strong {
+  color: var(--text-primary);
+}
 
-h1 { font-size: 1.625rem; line-height: 1.3; }
+h1 {
+  font-size: 1.625rem;
+  line-height: 1.3;
+}
 
-h2 { margin-top: 2rem; font-size: 1.125rem; }
+h2 {
+  margin-top: 2rem;
+  font-size: 1.125rem;
+}
 
-main p { margin-top: 0.625rem; }
+main p {
+  margin-top: 0.625rem;
+}
 
-a { color: var(--primary); font-weight: 600; }
+a {
+  color: var(--primary);
+  font-weight: 600;
+}
 
-:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
+:focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
 
 .summary {
-  margin-top: 1.25rem; padding: 1rem; border-radius: 1rem;
-  background: var(--primary-tint); color: var(--text-primary); font-size: 0.9375rem;
+  margin-top: 1.25rem;
+  padding: 1rem;
+  border-radius: 1rem;
+  background: var(--primary-tint);
+  color: var(--text-primary);
+  font-size: 0.9375rem;
 }
 
-ul.summary { display: grid; gap: 0.5rem; padding-left: 2rem; }
+ul.summary {
+  display: grid;
+  gap: 0.5rem;
+  padding-left: 2rem;
+}
 
-::marker { color: var(--primary); }
+::marker {
+  color: var(--primary);
+}
 
-.hint { color: var(--text-tertiary); font-size: 0.875rem; }
+.hint {
+  color: var(--text-tertiary);
+  font-size: 0.875rem;
+}
 
-.error { color: var(--danger); font-size: 0.875rem; }
+.error {
+  color: var(--danger);
+  font-size: 0.875rem;
+}
 
-form { margin-top: 1.5rem; }
+form {
+  margin-top: 1.5rem;
+}
 
-label { display: block; margin-bottom: 0.5rem; font-size: 0.875rem; font-weight: 600; }
+label {
+  display: block;
+  margin-bottom: 0.5rem;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
 
-form > input, button { width: 100%; min-height: 3rem; padding-inline: 0.75rem; border-radius: 0.5rem; font: inherit; }
+form > input,
+button {
+  width: 100%;
+  min-height: 3rem;
+  padding-inline: 0.75rem;
+  border-radius: 0.5rem;
+  font: inherit;
+}
 
-form > input { border: 1px solid var(--input-border); background: none; color: var(--text-primary); }
+form > input {
+  border: 1px solid var(--input-border);
+  background: none;
+  color: var(--text-primary);
+}
 
-::placeholder { color: var(--text-tertiary); }
+::placeholder {
+  color: var(--text-tertiary);
+}
 
-.code { font-size: 1.5rem; font-weight: 700; letter-spacing: 0.3em; text-align: center; }
+.code {
+  font-size: 1.5rem;
+  font-weight: 700;
+  letter-spacing: 0.3em;
+  text-align: center;
+}
 
 .checkbox {
-  display: flex; align-items: center; gap: 0.75rem; min-height: 2.75rem; margin-block: 1rem 0;
-  font-size: 0.9375rem; font-weight: 400;
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+  min-height: 2.75rem;
+  margin-block: 1rem 0;
+  font-size: 0.9375rem;
+  font-weight: 400;
 }
 
-.checkbox input { flex: none; width: 1.375rem; height: 1.375rem; accent-color: var(--primary); }
+.checkbox input {
+  flex: none;
+  width: 1.375rem;
+  height: 1.375rem;
+  accent-color: var(--primary);
+}
 
 button {
-  margin-top: 1rem; border: 0; background: var(--primary); color: var(--text-on-primary);
-  font-weight: 600; cursor: pointer;
+  margin-top: 1rem;
+  border: 0;
+  background: var(--primary);
+  color: var(--text-on-primary);
+  font-weight: 600;
+  cursor: pointer;
 }
 
-button:active { opacity: 0.7; }
+button:active {
+  opacity: 0.7;
+}
 
-.danger { background: var(--danger-fill); color: var(--text-on-danger); }
+.danger {
+  background: var(--danger-fill);
+  color: var(--text-on-danger);
+}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
@@ -32,6 +33,11 @@ export function SettingsMenu() {
   return (
     <SectionCard title={t('menu.more')}>
       {isModerator && <ModeratorMenuRow />}
+      <MenuRow
+        icon={Mail}
+        label={t('menu.inquiries')}
+        onPress={() => navigation.navigate('Inquiries')}
+      />
       <MenuRow
         icon={Settings}
         label={t('settings.title')}

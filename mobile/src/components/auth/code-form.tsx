@@ -5,6 +5,7 @@ import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SupportAddress } from '@/components/inquiries/support-address';
 import { Field } from '@/components/ui/field';
 import { Form } from '@/components/ui/form';
 import { Illustration } from '@/components/ui/illustration';
@@ -108,6 +109,7 @@ export function CodeForm({ sentCode, onResent, onChangeEmail, onVerified }: Code
         )}
         <TextLink label={t('code.changeEmail')} onPress={onChangeEmail} />
       </Row>
+      <SupportAddress />
     </Form>
   );
 }

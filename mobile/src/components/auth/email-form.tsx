@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SupportAddress } from '@/components/inquiries/support-address';
+import { ConsentNotice } from '@/components/legal/consent-notice';
 import { Form } from '@/components/ui/form';
 import { LogoMark } from '@/components/ui/logo';
 import { Notice } from '@/components/ui/notice';
@@ -47,6 +49,8 @@ export function EmailForm({ defaultEmail, hasSessionExpired, onSubmit, footer }:
         returnKeyType="send"
         onSubmitEditing={() => submitForm(form, onSubmit)}
       />
+      <ConsentNotice />
+      <SupportAddress />
       {footer}
     </Form>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Apple from 'lucide-react-native/icons/apple';
+import Bug from 'lucide-react-native/icons/bug';
 import Gift from 'lucide-react-native/icons/gift';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Package from 'lucide-react-native/icons/package';
@@ -26,6 +27,7 @@ const SECTIONS = [
     name: 'service',
     rows: [
       { routeName: 'ModeratorMembers', icon: UsersRound },
+      { routeName: 'ModeratorErrorReports', icon: Bug },
       { routeName: 'AuditLog', icon: ScrollText },
     ],
   },

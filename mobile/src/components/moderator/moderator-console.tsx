@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RequestQueue } from '@/components/catalogue-requests/request-queue';
+import { InquiryQueue } from '@/components/inquiries/inquiry-queue';
 import { ReportQueue } from '@/components/reports/report-queue';
 import { UnderlineTabs } from '@/components/ui/underline-tabs';
 import { useQueueCounts } from '@/lib/moderator/use-queue-counts';
 
 import { ManageMenu } from './manage-menu';
 
-const TAB_NAMES = ['reports', 'catalogueRequests', 'manage'] as const;
+const TAB_NAMES = ['reports', 'catalogueRequests', 'inquiries', 'manage'] as const;
 const MAX_DISPLAYED_COUNT = 99;
 
 type TabName = (typeof TAB_NAMES)[number];
@@ -34,6 +35,7 @@ export function ModeratorConsole() {
       />
       {selectedTab === 'reports' && <ReportQueue />}
       {selectedTab === 'catalogueRequests' && <RequestQueue />}
+      {selectedTab === 'inquiries' && <InquiryQueue />}
       {selectedTab === 'manage' && <ManageMenu />}
     </>
   );

@@ -15,6 +15,7 @@ export const INVALIDATED_OPERATIONS: Record<LiveUpdateType, readonly OperationNa
     'listMyPosts',
     'listOwnReviews',
     'listOwnCatalogueRequests',
+    'listOwnInquiries',
     'getProduct',
     ...TRIAL_OPERATIONS,
     'getPost',
@@ -22,6 +23,6 @@ export const INVALIDATED_OPERATIONS: Record<LiveUpdateType, readonly OperationNa
   ],
   points: ['getAccount', 'getPointSummary', 'listPointEntries'],
   catalogueRequestQueue: ['getQueueCounts', 'getCatalogueRequest', 'listCatalogueRequestQueue'],
-  inquiryQueue: ['getQueueCounts'],
+  inquiryQueue: ['getQueueCounts', 'getInquiry', 'listInquiryQueue'],
   reportQueue: ['getQueueCounts', 'listReportQueue'],
 };

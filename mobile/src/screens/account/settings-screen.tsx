@@ -1,5 +1,7 @@
 import Constants from 'expo-constants';
 import Ban from 'lucide-react-native/icons/ban';
+import FileText from 'lucide-react-native/icons/file-text';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Scale from 'lucide-react-native/icons/scale';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +26,16 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <ScrollContent gap="md">
         <PreferencesCard />
         <SectionCard title={t('settings.about')}>
+          <MenuRow
+            icon={FileText}
+            label={t('settings.terms')}
+            onPress={() => navigation.navigate('LegalDocument', { documentType: 'terms' })}
+          />
+          <MenuRow
+            icon={LockKeyhole}
+            label={t('settings.privacy')}
+            onPress={() => navigation.navigate('LegalDocument', { documentType: 'privacy' })}
+          />
           <MenuRow
             icon={Scale}
             label={t('licenses.title')}
