@@ -26,20 +26,25 @@ class UnauthenticatedError(ApiError):
 def authenticate_user(
     session: Session, dependencies: Dependencies, token_id: str, *, is_write: bool
 ) -> User:
-    """Return the token's user. A write also counts against that user's rate limit.
-
-    The counter stays locked until the transaction ends, so one member's writes run in sequence.
-    """
+    """Return the token's user. A write also counts against that user's rate limit."""
     user = find_token_user(session, dependencies.clock, token_id)
     if user is not None and is_write:
-        max_count = dependencies.settings.write_limit_per_minute
-        limit = RateLimit("write", str(user.id), max_count, timedelta(minutes=1))
-        consume_rate_limits(session, dependencies.clock, [limit])
-        # The write that held the counter before this one may have deleted the account.
-        session.refresh(user)
+        consume_write_limit(session, dependencies, user)
     if user is None or user.deleted:
         raise UnauthenticatedError
     return user
+
+
+def consume_write_limit(session: Session, dependencies: Dependencies, user: User) -> None:
+    """Count one write by user.
+
+    The counter stays locked until the transaction ends, so one member's writes run in sequence.
+    """
+    max_count = dependencies.settings.write_limit_per_minute
+    limit = RateLimit("write", str(user.id), max_count, timedelta(minutes=1))
+    consume_rate_limits(session, dependencies.clock, [limit])
+    # The write that held the counter before this one may have deleted the account.
+    session.refresh(user)
 
 
 def check_not_suspended(user: User) -> None:
