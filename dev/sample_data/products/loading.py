@@ -25,7 +25,7 @@ PICTURE_WORKER_COUNT = 2
 def load_products(context: SampleContext) -> None:
     products = generate_products(context.product_count)
     batch = [
-        _build_fields(product, image_urls)
+        build_fields(product, image_urls)
         for product, image_urls in zip(products, _upload_pictures(context, products), strict=True)
     ]
     clock = context.create_past_clock(CATALOGUE_AGE)
@@ -57,7 +57,7 @@ def _upload_pictures(context: SampleContext, products: Sequence[SampleProduct]) 
     return image_urls
 
 
-def _build_fields(product: SampleProduct, image_urls: list[str]) -> ProductFields:
+def build_fields(product: SampleProduct, image_urls: list[str]) -> ProductFields:
     return ProductFields(
         barcode=product.barcode,
         name=product.name,

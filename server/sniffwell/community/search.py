@@ -21,7 +21,7 @@ _WORD_PATTERN = re.compile(r"[^\W_]+")
 
 def index_post(session: Session, post: Post) -> None:
     unindex_post(session, post)
-    terms = _extract_terms(f"{post.title} {post.body}")[:MAX_TERMS_PER_POST]
+    terms = extract_terms(f"{post.title} {post.body}")[:MAX_TERMS_PER_POST]
     post.search_text = "".join(f" {term}" for term in terms)
     if terms:
         session.execute(insert(PostTerm), [{"term": term, "post_id": post.id} for term in terms])
@@ -36,7 +36,7 @@ def unindex_post(session: Session, post: Post) -> None:
 
 def build_search_condition(session: Session, query: str) -> ColumnElement[bool]:
     """Return a WHERE condition on Post, narrowed by the inverted index if a term is selective."""
-    terms = _extract_terms(query)
+    terms = extract_terms(query)
     if not terms:
         return false()
     conditions = [Post.search_text.like(f"% {term}%") for term in terms]
@@ -47,7 +47,7 @@ def build_search_condition(session: Session, query: str) -> ColumnElement[bool]:
     return and_(*conditions)
 
 
-def _extract_terms(text: str) -> list[str]:
+def extract_terms(text: str) -> list[str]:
     """Return the distinct folded words. They are alphanumeric, so LIKE needs no escaping."""
     words = _WORD_PATTERN.findall(fold_text(text))
     return list(dict.fromkeys(word[:MAX_TERM_LENGTH] for word in words))
