@@ -120,7 +120,8 @@ def _insert_applications(
                 created_at=opened_at + random.random() * open_duration,
             )
             applications.append(application)
-    context.session.add_all(sorted(applications, key=lambda application: application.created_at))
+    applications.sort(key=lambda application: application.created_at)
+    context.session.add_all(applications)
     event.applicant_count += len(applications)
     context.session.flush()
     return applications
