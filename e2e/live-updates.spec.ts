@@ -48,6 +48,8 @@ test('the balance follows points earned on another device', async ({ page, signI
 test('a revoked token opens Sign-in', async ({ page, signIn }) => {
   const member = await signIn();
   await openWithLiveUpdates(page, '/points');
+  // A request that is still in flight would open Sign-in without the socket.
+  await page.waitForLoadState('networkidle');
 
   await member.post('/auth/sign-out');
 

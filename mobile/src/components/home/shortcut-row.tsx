@@ -61,7 +61,7 @@ function Shortcut({ image, label, onPress }: ShortcutProps) {
   const flexBasis = MIN_SHORTCUT_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable onPress={onPress} style={[styles.shortcut, { flexBasis }]}>
-      <Illustration source={image} size={54} />
+      <Illustration source={image} size={52} />
       <Text variant="caption" align="center">
         {label}
       </Text>
@@ -71,5 +71,10 @@ function Shortcut({ image, label, onPress }: ShortcutProps) {
 
 const styles = StyleSheet.create({
   row: { rowGap: SPACING.md },
-  shortcut: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs + SPACING.xxs },
+  shortcut: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.xs,
+    alignItems: 'center',
+    gap: SPACING.xs + SPACING.xxs,
+  },
 });

@@ -2,7 +2,7 @@ import ReconnectingWebSocket from 'partysocket/ws';
 
 import type { SubscriptionMessage } from '@/lib/api/generated/types.gen';
 import { zLiveUpdateMessage } from '@/lib/api/generated/zod.gen';
-import { invalidateOperations } from '@/lib/query/query-client';
+import { invalidateOperations, queryClient } from '@/lib/query/query-client';
 
 import { INVALIDATED_OPERATIONS } from './invalidated-operations';
 import { installMessageEventPolyfill } from './message-event-polyfill';
@@ -38,8 +38,8 @@ export function openSocket(apiUrl: string, token: string | null): LiveUpdateSock
   socket.onopen = () => sendMessage({ token, topics: getSubscribedTopics() });
   socket.onmessage = ({ data }) => invalidateChangedQueries(data);
   socket.onclose = ({ code }) => {
-    // The refetch receives a 401, which opens Sign-in.
-    if (code === INVALID_TOKEN_CLOSE_CODE) invalidateOperations(['getAccount']);
+    // A private query's refetch receives a 401, which opens Sign-in.
+    if (code === INVALID_TOKEN_CLOSE_CODE) void queryClient.invalidateQueries();
   };
 
   return {
