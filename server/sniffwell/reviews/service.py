@@ -48,13 +48,13 @@ def create_review(
     session: Session, clock: Clock, author_id: int, fields: NewReviewFields
 ) -> SavedReview:
     author = lock_user(session, author_id)
-    product = lock_product(session, fields.product_id)
-    if existing_review := _find_review(session, author.id, product.id):
+    if existing_review := _find_review(session, author.id, fields.product_id):
         _check_not_hidden(existing_review)
         raise ApiError(
             ErrorCode.REVIEW_EXISTS,
-            f"author_id={author.id} has review_id={existing_review.id} of product_id={product.id}",
+            f"author_id={author.id} has already reviewed product_id={fields.product_id}",
         )
+    product = lock_product(session, fields.product_id)
     review = build_review(session, clock, author.id, product, fields)
     session.add(review)
     session.flush()
