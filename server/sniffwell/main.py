@@ -9,12 +9,16 @@ from sniffwell.core.media_storage import DirectoryMediaStorage
 from sniffwell.core.request_logging import configure_logging
 from sniffwell.core.settings import ApiSettings, DatabaseSettings, MediaSettings, SmtpSettings
 
+# Without it, a MySQL host that stops answering would hold every connection indefinitely.
+DATABASE_TIMEOUT_SECONDS = 10
+
 configure_logging()
 settings = ApiSettings()
+database_url = DatabaseSettings().database_url.get_secret_value()
 app = create_app(
     Dependencies(
         settings=settings,
-        database=connect_to_mysql(DatabaseSettings().database_url.get_secret_value()),
+        database=connect_to_mysql(database_url, DATABASE_TIMEOUT_SECONDS),
         clock=Clock(settings.service_time_zone),
         mailer=SmtpMailer(SmtpSettings()),
         media_storage=DirectoryMediaStorage(MediaSettings().media_directory),

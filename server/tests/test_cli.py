@@ -31,3 +31,9 @@ def test_missing_setting_is_named(monkeypatch):
     monkeypatch.delenv("DATABASE_URL")
 
     assert "DATABASE_URL" in CliRunner().invoke(cli, ["migrate"]).output
+
+
+def test_database_url_with_other_dialect_is_refused(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "sqlite://")
+
+    assert "must start with mysql+pymysql://" in CliRunner().invoke(cli, ["migrate"]).output

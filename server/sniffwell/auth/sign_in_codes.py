@@ -5,13 +5,13 @@ import secrets
 from datetime import timedelta
 
 import structlog
-from anyio import CapacityLimiter, to_thread
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from sniffwell.auth.models import SignInCode
 from sniffwell.core.clock import Clock
-from sniffwell.core.database import select_for_update
+from sniffwell.core.concurrency import ConcurrencyLimit, OverloadError
+from sniffwell.core.database import lock_rows
 from sniffwell.core.dependencies import Dependencies
 from sniffwell.core.error_codes import ErrorCode
 from sniffwell.core.errors import ApiError
@@ -25,8 +25,7 @@ RESEND_INTERVAL_SECONDS = 60
 MAX_FAILED_ATTEMPTS = 5
 
 logger = structlog.get_logger()
-# A slow SMTP server must not occupy the worker threads that other routes need.
-_smtp_thread_limiter = CapacityLimiter(20)
+_smtp_limit = ConcurrencyLimit("SMTP", max_count=20)
 
 
 def generate_code() -> str:
@@ -56,10 +55,10 @@ async def send_code(dependencies: Dependencies, email: str, client_ip: str) -> N
 
     await dependencies.database.run_transaction(store_code)
     try:
-        await to_thread.run_sync(
-            dependencies.mailer.send_email, _build_email(email, code), limiter=_smtp_thread_limiter
+        await _smtp_limit.run_in_thread(
+            lambda: dependencies.mailer.send_email(_build_email(email, code))
         )
-    except MailDeliveryError as error:
+    except (MailDeliveryError, OverloadError) as error:
         logger.error("sign_in_code_not_sent", cause=str(error))
         await dependencies.database.run_transaction(withdraw_code)
         raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "sign-in code delivery failed") from error
@@ -72,13 +71,15 @@ def consume_code(
 
     Call this first in a transaction: it commits a failed attempt before it raises.
     """
-    # The lock makes parallel guesses count one after another.
-    stored_codes = session.scalars(
-        select_for_update(SignInCode).where(
+    code_ids = session.scalars(
+        select(SignInCode.id).where(
             SignInCode.email_hash == calculate_keyed_hash(settings, email),
             SignInCode.expires_at > clock.get_now(),
         )
-    ).all()
+    )
+    # The lock makes parallel guesses count one after another. It is taken by primary key, as
+    # other deletions take it: locking through the email_hash index could deadlock with them.
+    stored_codes = lock_rows(session, SignInCode, code_ids).values()
     code_hash = _hash_code(settings, email, code)
     is_match = any(hmac.compare_digest(stored.code_hash, code_hash) for stored in stored_codes)
     attempt_count = 1 + max((stored.failed_attempt_count for stored in stored_codes), default=0)

@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends
@@ -43,7 +44,13 @@ async def open_request_session(dependencies: AppDependencies) -> AsyncIterator[S
 
 
 async def get_client_ip(connection: HTTPConnection) -> str:
-    return connection.client.host if connection.client else "unknown"
+    """Return the address that rate limits count. An IPv6 subscriber holds a whole /64 network."""
+    host = connection.client.host if connection.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 AppClock = Annotated[Clock, Depends(get_clock)]

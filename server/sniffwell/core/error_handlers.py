@@ -7,11 +7,14 @@ from http import HTTPStatus
 import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
-from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import DBAPIError, InterfaceError, InternalError, OperationalError
 from starlette.exceptions import HTTPException
 
 from sniffwell.core.error_codes import ErrorCode, get_http_status
 from sniffwell.core.errors import ApiError, ErrorResponse, FieldError
+
+# A body of the maximum size can hold 100,000 invalid list items.
+MAX_FIELD_ERROR_COUNT = 50
 
 logger = structlog.get_logger()
 
@@ -43,7 +46,7 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
         field_errors = [
             FieldError(field=".".join(map(str, issue["loc"][1:])), message=issue["msg"])
-            for issue in error.errors()
+            for issue in error.errors()[:MAX_FIELD_ERROR_COUNT]
         ]
         return build_error_response(ErrorCode.VALIDATION_FAILED, "invalid request", field_errors)
 
@@ -53,9 +56,10 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(code, error.detail, headers=error.headers)
 
     @app.exception_handler(InterfaceError)
+    @app.exception_handler(InternalError)
     @app.exception_handler(OperationalError)
-    async def handle_database_error(request: Request, error: Exception) -> Response:
-        logger.error("database_unavailable", exc_info=error)
+    async def handle_database_error(request: Request, error: DBAPIError) -> Response:
+        logger.error("database_unavailable", cause=str(error.orig), statement=error.statement)
         return build_error_response(ErrorCode.SERVICE_UNAVAILABLE, "database unavailable")
 
     # Starlette raises the exception again after this handler, and uvicorn logs it.

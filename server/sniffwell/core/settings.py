@@ -4,8 +4,10 @@ from pathlib import Path
 from typing import Literal
 from zoneinfo import ZoneInfo
 
-from pydantic import EmailStr, Field, PositiveInt, SecretStr
+from pydantic import EmailStr, Field, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+DATABASE_URL_PREFIX = "mysql+pymysql://"
 
 
 class EnvironmentSettings(BaseSettings):
@@ -15,6 +17,14 @@ class EnvironmentSettings(BaseSettings):
 
 class DatabaseSettings(EnvironmentSettings):
     database_url: SecretStr
+
+    @field_validator("database_url")
+    @classmethod
+    def check_dialect(cls, url: SecretStr) -> SecretStr:
+        # The mariadb dialect would ignore the tables' character set and timestamp precision.
+        if not url.get_secret_value().startswith(DATABASE_URL_PREFIX):
+            raise ValueError(f"must start with {DATABASE_URL_PREFIX}, also for MariaDB")
+        return url
 
 
 class MediaSettings(EnvironmentSettings):

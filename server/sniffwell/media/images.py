@@ -1,9 +1,10 @@
 """Validates an image and encodes it again as JPEG, upright and without metadata."""
 
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from sniffwell.core.error_codes import ErrorCode
 from sniffwell.core.errors import ApiError
@@ -32,7 +33,7 @@ def process_image(content: bytes) -> EncodedImage:
             ErrorCode.IMAGE_TOO_LARGE, f"image exceeds max_pixels={MAX_IMAGE_PIXELS}"
         ) from None
     # Pillow reports a corrupt file with any of these.
-    except (OSError, SyntaxError, ValueError):
+    except (OSError, SyntaxError, ValueError, struct.error):
         raise ApiError(
             ErrorCode.INVALID_IMAGE, "file is not a complete JPEG, PNG or WebP image"
         ) from None
@@ -50,11 +51,14 @@ def _decode_image(content: bytes) -> Image.Image:
         if source.width * source.height > MAX_IMAGE_PIXELS:
             raise Image.DecompressionBombError
         source.thumbnail(LARGE_SIZE)
-        upright_image = ImageOps.exif_transpose(source).convert("RGBA")
+        image = source.convert("RGBA")
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
     # A new canvas carries none of the source's metadata, and shows transparency as white.
-    canvas = Image.new("RGB", upright_image.size, "white")
-    canvas.paste(upright_image, mask=upright_image)
-    return canvas
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(image, mask=image)
+    # Given source, exif_transpose would serialize its other tags, and raise on a malformed one.
+    canvas.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(canvas)
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:

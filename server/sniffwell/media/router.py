@@ -1,14 +1,13 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Path, Response, UploadFile
 
 from sniffwell.auth.dependencies import TokenId, authenticate_user, check_not_suspended
+from sniffwell.core.concurrency import ConcurrencyLimit
 from sniffwell.core.dependencies import AppDependencies
-from sniffwell.core.errors import NotFoundError
 from sniffwell.core.media_storage import MediaStorage
-from sniffwell.media.files import THUMBNAIL_KEY_PREFIX, write_image_files
+from sniffwell.media.files import THUMBNAIL_KEY_PREFIX, read_image_file, write_image_files
 from sniffwell.media.images import MAX_IMAGE_BYTES, process_image
 from sniffwell.media.schemas import FILE_NAME_PATTERN, UploadResult
 from sniffwell.media.service import record_upload
@@ -23,8 +22,8 @@ IMAGE_HEADERS = {
 FileName = Annotated[str, Path(pattern=f"^{FILE_NAME_PATTERN}$")]
 
 router = APIRouter(tags=["media"])
-# Decoding one image of the maximum size takes 200 MB.
-_image_thread_limiter = CapacityLimiter(2)
+# Decoding one image of the maximum size takes up to 800 MB.
+_image_limit = ConcurrencyLimit("image", max_count=2)
 
 
 @router.post("/media", status_code=HTTPStatus.CREATED)
@@ -36,9 +35,8 @@ async def upload_image(
         lambda session: authenticate_user(session, dependencies, token_id, is_write=True)
     )
     check_not_suspended(user)
-    url = await to_thread.run_sync(
-        lambda: write_image_files(dependencies.media_storage, process_image(file.file.read())),
-        limiter=_image_thread_limiter,
+    url = await _image_limit.run_in_thread(
+        lambda: write_image_files(dependencies.media_storage, process_image(file.file.read()))
     )
     await dependencies.database.run_transaction(
         lambda session: record_upload(session, dependencies.clock, url, user.id)
@@ -57,7 +55,4 @@ def get_thumbnail(file_name: FileName, dependencies: AppDependencies) -> Respons
 
 
 def _build_image_response(storage: MediaStorage, key: str) -> Response:
-    content = storage.read_file(key)
-    if content is None:
-        raise NotFoundError("Image", key)
-    return Response(content, media_type="image/jpeg", headers=IMAGE_HEADERS)
+    return Response(read_image_file(storage, key), media_type="image/jpeg", headers=IMAGE_HEADERS)

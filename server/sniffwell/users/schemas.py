@@ -6,7 +6,15 @@ from pydantic import AfterValidator, EmailStr
 from sniffwell.core.schemas import Id, ResponseModel
 from sniffwell.users.models import Role
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def _normalize_email(email: str) -> str:
+    # A mail header would decode it into a different address, or into a line break.
+    if "=?" in email:
+        raise ValueError("email contains an RFC 2047 encoded word")
+    return email.lower()
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(_normalize_email)]
 
 
 class UserSummary(ResponseModel):

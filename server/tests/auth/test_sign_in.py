@@ -135,3 +135,9 @@ def test_request_can_be_retried_at_once_after_mail_failure(client, mailer):
     mailer.is_failing = False
 
     assert sign_in(client).status_code == 200
+
+
+def test_address_with_encoded_word_is_refused(client):
+    response = post_code_request(client, "=?utf-8?q?=0A?=@example.com")
+
+    assert get_error(response) == (422, "VALIDATION_FAILED")

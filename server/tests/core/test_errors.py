@@ -1,4 +1,3 @@
-import asyncio
 import json
 
 import pytest
@@ -50,11 +49,10 @@ def test_invalid_cursor_is_refused(member, cursor):
     assert get_error(response) == (422, "VALIDATION_FAILED")
 
 
-def test_exhausted_connections_answer_503(client, database, monkeypatch):
-    monkeypatch.setattr("sniffwell.core.database.SESSION_WAIT_TIMEOUT_SECONDS", 0.01)
-    monkeypatch.setattr(database, "_semaphore", asyncio.Semaphore(0))
+def test_field_errors_are_limited_to_50(member):
+    response = member.put("/me", json={f"unknown{index}": 1 for index in range(1000)})
 
-    assert get_error(client.get("/health")) == (503, "SERVICE_UNAVAILABLE")
+    assert len(response.json()["fieldErrors"]) == 50
 
 
 def test_each_response_has_its_own_request_id(client):

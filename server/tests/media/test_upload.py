@@ -96,3 +96,30 @@ def test_unwritable_storage_is_a_typed_error(member, tmp_path):
 
 def test_unknown_image_is_not_found(client):
     assert get_error(client.get(f"/media/{'0' * 32}.jpg")) == (404, "NOT_FOUND")
+
+
+def test_unreadable_storage_is_a_typed_error(client, tmp_path):
+    (tmp_path / "media").write_text("a file where the directory should be")
+
+    assert get_error(client.get(f"/media/{'0' * 32}.jpg")) == (503, "MEDIA_UNAVAILABLE")
+
+
+def test_failed_thumbnail_write_leaves_no_image_file(member, tmp_path):
+    (tmp_path / "media").mkdir()
+    (tmp_path / "media" / "thumbnails").write_text("a file where the directory should be")
+
+    post_image(member, build_image_bytes())
+
+    assert list(tmp_path.rglob("*.jpg")) == []
+
+
+def test_photo_with_malformed_exif_tag_is_accepted_and_rotated(client, member):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    text_make_tag, text_resolution_tag = b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02"
+    exif_bytes = exif.tobytes().replace(text_make_tag, text_resolution_tag)
+
+    url = upload_image(member, build_image_bytes((40, 20), exif=exif_bytes))
+
+    assert download_image(client, url).size == (20, 40)

@@ -1,0 +1,58 @@
+import asyncio
+import socket
+from dataclasses import replace
+
+import pytest
+
+from sniffwell.core.concurrency import ConcurrencyLimit, OverloadError
+from sniffwell.core.database import connect_to_mysql
+from tests.support.responses import get_error
+
+
+@pytest.fixture
+def short_queue_timeout(monkeypatch):
+    monkeypatch.setattr("sniffwell.core.concurrency.QUEUE_TIMEOUT_SECONDS", 0.01)
+
+
+@pytest.fixture
+def occupied_database(client, database, monkeypatch, short_queue_timeout):
+    """A context manager that holds the database's only session slot."""
+    monkeypatch.setattr(database, "session_limit", ConcurrencyLimit("database", max_count=1))
+    return client.portal.wrap_async_context_manager(database.session_limit.acquire_slot())
+
+
+def test_exhausted_connections_answer_503_with_retry_after(client, occupied_database):
+    with occupied_database:
+        response = client.get("/health")
+
+    assert get_error(response) == (503, "SERVICE_UNAVAILABLE")
+    assert response.headers["Retry-After"] == "1"
+
+
+def test_request_succeeds_after_overload_ends(client, occupied_database):
+    with occupied_database:
+        client.get("/health")
+
+    assert client.get("/health").status_code == 200
+
+
+def test_callers_beyond_128_waiting_are_refused():
+    limit = ConcurrencyLimit("test", max_count=1)
+
+    async def use_slot():
+        async with limit.acquire_slot():
+            await asyncio.sleep(0)
+
+    async def run_callers():
+        return await asyncio.gather(*(use_slot() for _ in range(133)), return_exceptions=True)
+
+    assert sum(isinstance(result, OverloadError) for result in asyncio.run(run_callers())) == 4
+
+
+def test_unresponsive_database_answers_503(client, dependencies):
+    with socket.create_server(("127.0.0.1", 0)) as unresponsive_server:
+        _, port = unresponsive_server.getsockname()
+        database = connect_to_mysql(f"mysql+pymysql://root@127.0.0.1:{port}", timeout_seconds=1)
+        client.app.state.dependencies = replace(dependencies, database=database)
+
+        assert get_error(client.get("/health")) == (503, "SERVICE_UNAVAILABLE")
