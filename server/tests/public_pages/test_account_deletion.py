@@ -13,29 +13,31 @@ def submit_code(client, email, code, **fields):
 
 
 @pytest.fixture
-def code(client, member, mailer):
+def emailed_code(client, member, mailer):
     submit_email(client, member.email)
     return mailer.emails[-1].highlight
 
 
-def test_emailed_code_deletes_account(client, member, code):
-    response = submit_code(client, member.email, code)
+def test_emailed_code_deletes_account(client, member, emailed_code):
+    response = submit_code(client, member.email, emailed_code)
 
     assert "Your account was deleted" in response.text
     assert member.get("/me").status_code == 401
 
 
-def test_address_case_is_ignored(client, member, code):
-    submit_code(client, "ALICE@Example.com", code)
+def test_address_case_is_ignored(client, member, emailed_code):
+    submit_code(client, "ALICE@Example.com", emailed_code)
 
     assert member.get("/me").status_code == 401
 
 
 @pytest.mark.parametrize(("fields", "expected_status"), [({}, 200), ({"deleteContent": "on"}, 404)])
-def test_checkbox_decides_whether_content_is_deleted(client, member, code, fields, expected_status):
+def test_checkbox_decides_whether_content_is_deleted(
+    client, member, emailed_code, fields, expected_status
+):
     post = create_post(member)
 
-    submit_code(client, member.email, code, **fields)
+    submit_code(client, member.email, emailed_code, **fields)
 
     assert client.get(f"/posts/{post['id']}").status_code == expected_status
 
@@ -48,23 +50,23 @@ def test_malformed_code_shows_error(client, member, malformed_code):
     assert "That code is wrong or has expired." in response.text
 
 
-def test_wrong_code_keeps_checkbox_state(client, member, code):
-    response = submit_code(client, member.email, build_wrong_code(code), deleteContent="on")
+def test_wrong_code_keeps_checkbox_state(client, member, emailed_code):
+    response = submit_code(client, member.email, build_wrong_code(emailed_code), deleteContent="on")
 
     assert 'type="checkbox" checked' in response.text
 
 
-def test_code_does_not_delete_another_account(client, other_member, code):
-    submit_code(client, other_member.email, code)
+def test_code_does_not_delete_another_account(client, other_member, emailed_code):
+    submit_code(client, other_member.email, emailed_code)
 
     assert other_member.get("/me").status_code == 200
 
 
-def test_five_wrong_attempts_void_code(client, member, code):
+def test_five_wrong_attempts_void_code(client, member, emailed_code):
     for _ in range(5):
-        submit_code(client, member.email, build_wrong_code(code))
+        submit_code(client, member.email, build_wrong_code(emailed_code))
 
-    submit_code(client, member.email, code)
+    submit_code(client, member.email, emailed_code)
 
     assert member.get("/me").status_code == 200
 
@@ -100,7 +102,7 @@ def test_mail_failure_shows_error(client, mailer):
     assert "We couldn’t send the email." in response.text
 
 
-def test_reload_within_resend_interval_still_offers_code_field(client, member, code):
+def test_reload_within_resend_interval_still_offers_code_field(client, member, emailed_code):
     response = submit_email(client, member.email)
 
     assert response.status_code == 429
