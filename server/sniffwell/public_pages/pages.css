@@ -175,6 +175,10 @@ form > input {
   color: var(--text-primary);
 }
 
+form > input:focus-visible {
+  outline-offset: -1px;
+}
+
 ::placeholder {
   color: var(--text-tertiary);
 }
