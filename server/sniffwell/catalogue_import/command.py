@@ -6,6 +6,7 @@ import typer
 from rich.console import Console
 from rich.progress import track
 
+from sniffwell.catalogue_import.encodings import ASSUMED_ENCODING
 from sniffwell.catalogue_import.errors import ImportFileError
 from sniffwell.catalogue_import.images import ImageOptions
 from sniffwell.catalogue_import.report import ImportReport, Outcome
@@ -44,7 +45,13 @@ def import_products(
         dry_run=dry_run,
     )
     try:
-        _run_import(open_table(file, encoding), options)
+        table = open_table(file, encoding)
+        if encoding is None and table.encoding == ASSUMED_ENCODING:
+            typer.echo(
+                f"Warning: the file is not Unicode, so {ASSUMED_ENCODING} (Western) is assumed. "
+                "Pass --encoding if it was saved in another code page."
+            )
+        _run_import(table, options)
     except ImportFileError as error:
         exit_with_error(str(error))
     except ApiError as error:

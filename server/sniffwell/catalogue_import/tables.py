@@ -8,8 +8,7 @@ from pathlib import Path
 from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile, ZipFile, is_zipfile
 
-import charset_normalizer
-
+from sniffwell.catalogue_import.encodings import detect_encoding
 from sniffwell.catalogue_import.errors import ImportFileError
 from sniffwell.catalogue_import.headers import Header, is_header_row, parse_header
 from sniffwell.catalogue_import.row_readers import (
@@ -25,8 +24,6 @@ MAX_ROW_COUNT = 200_000
 HEADER_SEARCH_ROW_COUNT = 50
 
 DELIMITERS = ",;\t|"
-# With more candidates, detection mistakes short cp1252 files for rarer code pages.
-DETECTED_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_32", "cp1252", "cp949"]
 
 RowReader = Callable[[], Iterator[SourceRow]]
 
@@ -34,25 +31,29 @@ RowReader = Callable[[], Iterator[SourceRow]]
 @dataclass(frozen=True)
 class Table:
     description: str
-    is_workbook: bool
+    encoding: str | None  # None for a workbook.
     header: Header
     row_count: int
     read_rows: RowReader
+
+    @property
+    def is_workbook(self) -> bool:
+        return self.encoding is None
 
 
 def open_table(path: Path, encoding: str | None = None) -> Table:
     """Find the header and read the file once, so that a file error precedes any write."""
     _check_limit("file_bytes", path.stat().st_size, MAX_FILE_BYTES)
-    is_workbook = is_zipfile(path)
     try:
-        readers = _list_worksheets(path) if is_workbook else _list_dialects(path, encoding)
+        encoding = None if is_zipfile(path) else encoding or detect_encoding(path)
+        readers = _list_dialects(path, encoding) if encoding else _list_worksheets(path)
         description, header_row = _find_header_row(readers)
         read_rows = partial(_read_data_rows, readers[description], header_row)
         row_count = sum(1 for _ in islice(read_rows(), MAX_ROW_COUNT + 1))
     except (BadZipFile, LookupError, OSError, ParseError, UnicodeError) as error:
         raise ImportFileError(f"cannot read {path.name} as CSV, TSV or XLSX: {error}") from error
     _check_limit("row_count", row_count, MAX_ROW_COUNT)
-    return Table(description, is_workbook, parse_header(header_row.cells), row_count, read_rows)
+    return Table(description, encoding, parse_header(header_row.cells), row_count, read_rows)
 
 
 def _check_limit(name: str, value: int, limit: int) -> None:
@@ -70,24 +71,13 @@ def _list_worksheets(path: Path) -> dict[str, RowReader]:
     }
 
 
-def _list_dialects(path: Path, encoding: str | None) -> dict[str, RowReader]:
-    encoding = encoding or _detect_encoding(path)
+def _list_dialects(path: Path, encoding: str) -> dict[str, RowReader]:
     return {
         f"{encoding} text delimited by {delimiter!r}": partial(
             read_delimited_rows, path, encoding, delimiter
         )
         for delimiter in DELIMITERS
     }
-
-
-def _detect_encoding(path: Path) -> str:
-    matches = charset_normalizer.from_path(path, cp_isolation=DETECTED_ENCODINGS)
-    if not matches:
-        raise ImportFileError(
-            f"cannot detect the encoding of {path.name}; pass --encoding, or save it as XLSX"
-        )
-    # The library can rank cp949 above utf_8 for a short file, although valid UTF-8 is conclusive.
-    return max(matches, key=lambda match: match.encoding == "utf_8").encoding
 
 
 def _find_header_row(readers: dict[str, RowReader]) -> tuple[str, SourceRow]:

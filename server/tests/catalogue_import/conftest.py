@@ -10,9 +10,14 @@ from tests.support.responses import get_body
 def run_import(command_environment, tmp_path):
     """Return a function that imports lines as a file of dog foods."""
 
-    def import_lines(*lines, options=("--category", "food", "--species", "dog"), extra_options=()):
+    def import_lines(
+        *lines,
+        options=("--category", "food", "--species", "dog"),
+        extra_options=(),
+        encoding="utf-8",
+    ):
         path = tmp_path / "products.csv"
-        path.write_text("\n".join(lines), encoding="utf-8")
+        path.write_text("\n".join(lines), encoding=encoding)
         arguments = ["import-products", str(path), *options, *extra_options]
         return CliRunner().invoke(cli, arguments, catch_exceptions=False)
 

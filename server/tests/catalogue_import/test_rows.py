@@ -30,6 +30,12 @@ def test_missing_category_names_the_option(run_import):
     assert "the file has no category column; add one or pass --category" in result.output
 
 
+def test_assumed_encoding_is_reported(run_import):
+    result = run_import("name,brand", "Duck Pâté,Tumble", encoding="cp1252")
+
+    assert "Warning: the file is not Unicode, so cp1252 (Western) is assumed" in result.output
+
+
 def test_ignored_columns_are_named(run_import):
     assert "Ignored columns: 'Price'" in run_import("name,brand,Price", "A,Tumble,9").output
 
