@@ -8,10 +8,11 @@ from functools import lru_cache
 from sniffwell.ingredients.allergen_terms import ENGLISH_PHRASES, SourceKind, Term
 from sniffwell.ingredients.allergens import Allergen, AllergenResult, AllergenStatus
 from sniffwell.ingredients.glossary import find_glossary_entry
+from sniffwell.ingredients.label_splitting import ABSENCE_CLAIM_PATTERN
 from sniffwell.ingredients.term_matching import NEUTRAL_TERM, TermMatch, match_terms
 
 # No phrase, negation or named source spans these: "(coconut, milk)" contains dairy.
-_CLAUSE_SEPARATOR_PATTERN = re.compile(r"[,;:.()\[\]{}/|+•·，；、（）\t]|(?<![-\r])\r?\n|\s[-–—]\s")
+_CLAUSE_SEPARATOR_PATTERN = re.compile(r"[,;:.()\[\]{}/|+•·，；、（）]|\s[-–—]\s")
 # One word followed by a list in brackets, such as "Lamb 70% (heart, liver)".
 _PARTS_LIST_PATTERN = re.compile(r"[\d\s%.,]*[^\W\d]+[\d\s%.,]*\([^()]*\)[\d\s%.,]*")
 
@@ -56,7 +57,7 @@ def _analyze_raw_material(raw_material: str) -> _RawMaterialAnalysis:
     parts_source = _find_parts_source(raw_material)
     matches: list[TermMatch] = []
     terms: list[Term] = []
-    for clause in _CLAUSE_SEPARATOR_PATTERN.split(raw_material):
+    for clause in _CLAUSE_SEPARATOR_PATTERN.split(ABSENCE_CLAIM_PATTERN.sub("", raw_material)):
         clause_matches = match_terms(clause)
         matches += clause_matches
         terms += _select_effective_terms([match.term for match in clause_matches], parts_source)

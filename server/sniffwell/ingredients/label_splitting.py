@@ -4,22 +4,41 @@ import re
 
 _OPENING_BRACKETS = "([{（"
 _CLOSING_BRACKETS = ")]}）"
+_SHORT_PHRASE = r"[\w-]+(?:\s+[\w-]+){0,2}"
+# "No corn, wheat or soy", as a whole sentence or bracket. Within a sentence it could be part of
+# the list: "lamb, no added sugar, chicken or turkey fat".
+ABSENCE_CLAIM_PATTERN = re.compile(
+    r"(?:^|(?<=\()|(?<=\.\s))(?:(?:contains|made with)\s+)?(?:no|without|free (?:from|of))\s+"
+    rf"{_SHORT_PHRASE}(?:,\s*{_SHORT_PHRASE}){{0,8}},?\s+n?or\s+{_SHORT_PHRASE}(?=[.!)]|$)",
+    re.IGNORECASE,
+)
 # A comma between two digits is a decimal or thousands separator, not a delimiter.
 _DELIMITER_PATTERN = re.compile(
     rf"[{re.escape(_OPENING_BRACKETS + _CLOSING_BRACKETS)};；，、،]|(?<!\d),|,(?!\d)"
 )
+_LINE_DELIMITER_PATTERN = re.compile(rf"[{re.escape(_OPENING_BRACKETS + _CLOSING_BRACKETS)}\n]")
+_HEADING_PATTERN = re.compile(
+    r"^[_*]*(?:ingr[eé]di[eë]nt(?:s|es|i|en)?|composi(?:tion|zione|ción|ção)|zusammensetzung"
+    r"|zutaten|samenstelling)[_* \xa0]*[:\r\n][_*\s]*",
+    re.IGNORECASE,
+)
+_ABBREVIATION_PATTERN = re.compile(r"[^\W\d]\..")
 
 
 def split_label(text: str) -> list[str]:
-    """Return the raw materials of text in label order, trimmed and otherwise unchanged.
+    """Return the raw materials of text in label order, without its heading and final period.
 
-    Commas and semicolons separate raw materials unless a pair of brackets encloses them.
+    Commas and semicolons separate raw materials unless a pair of brackets encloses them. If text
+    has no such separator, each line is a raw material.
     """
-    separator_indexes = _find_separator_indexes(text)
+    text = _remove_final_period(_HEADING_PATTERN.sub("", text.strip()))
+    separator_indexes = _find_separator_indexes(text, _DELIMITER_PATTERN)
+    if not separator_indexes:
+        separator_indexes = _find_separator_indexes(text, _LINE_DELIMITER_PATTERN)
     start_indexes = [0, *(index + 1 for index in separator_indexes)]
     end_indexes = [*separator_indexes, len(text)]
     segments = (text[start:end] for start, end in zip(start_indexes, end_indexes, strict=True))
-    return [segment.strip() for segment in segments if segment.strip()]
+    return [" ".join(segment.split()) for segment in segments if segment.strip()]
 
 
 def remove_bracketed_text(text: str) -> str:
@@ -36,12 +55,19 @@ def remove_bracketed_text(text: str) -> str:
     return "".join(characters)
 
 
-def _find_separator_indexes(text: str) -> list[int]:
+def _remove_final_period(text: str) -> str:
+    """Keep the period if the last word is an abbreviation, such as "I.U."."""
+    last_word = text.rpartition(" ")[-1]
+    return text if _ABBREVIATION_PATTERN.search(last_word) else text.removesuffix(".")
+
+
+def _find_separator_indexes(text: str, delimiter_pattern: re.Pattern[str]) -> list[int]:
+    masked_text = ABSENCE_CLAIM_PATTERN.sub(lambda claim: " " * len(claim.group()), text)
     separator_indexes: list[int] = []
     # For each open bracket, the number of separators before it. Enclosed separators are
     # discarded only when the bracket closes, so an unclosed bracket encloses nothing.
     separator_counts: list[int] = []
-    for match in _DELIMITER_PATTERN.finditer(text):
+    for match in delimiter_pattern.finditer(masked_text):
         if match.group() in _OPENING_BRACKETS:
             separator_counts.append(len(separator_indexes))
         elif match.group() not in _CLOSING_BRACKETS:

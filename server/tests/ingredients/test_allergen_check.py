@@ -64,6 +64,7 @@ def test_named_source_flags_only_its_group(raw_materials, expected_allergen):
         "lamb's lettuce, chamomile, pigment, pigeon, licorice, peanuts, pears, pearl barley",
         "goat, sodium benzoate, turkey tail mushroom, duckweed, crab apple, oyster mushrooms",
         "sweet potatoes, tapioca starch, kidney beans, vegetable broth, rabbit liver",
+        "beech wood, cotton cord, dyed feathers",
         "Buchweizen, Süßkartoffeln, Kichererbsen, pois chiches, patates douces",
     ],
 )
@@ -81,6 +82,9 @@ def test_recognized_label_reports_other_groups_as_not_listed():
     ("label", "expected_allergens"),
     [
         ("poultry fat", POULTRY),
+        ("feather meal", POULTRY),
+        ("salmon, necks", MEATS),
+        ("filet mignon flavor", {"beef", "lamb"}),
         ("Geflügelfleischmehl", POULTRY),
         ("meat by-products", MEATS),
         ("natural flavours", MEATS),
@@ -115,7 +119,7 @@ def test_named_species_cancels_generic_term(label):
         ("freshchickenliver", {"chicken"}),
         ("dontpoulet4%", {"chicken"}),
         ("chi cken", {"chicken"}),
-        ("tur-\nkey", {"turkey"}),
+        ("tur-\nkey, salt", {"turkey"}),
         ("wholebrownrice", {"rice"}),
         ("driedcod", {"fish"}),
     ],
@@ -132,6 +136,29 @@ def test_misspelled_term_reports_may_contain(word):
 @pytest.mark.parametrize("label", ["filling (coconut, milk)", "coconut\nmilk"])
 def test_phrase_does_not_span_separator(label):
     assert get_allergens(label, "contains") == {"dairy"}
+
+
+def test_phrase_spans_a_line_wrap():
+    assert get_flagged_allergens("Duck, sweet\npotato") == {"duck"}
+
+
+@pytest.mark.parametrize(
+    "label",
+    [
+        "Duck (no corn or wheat), salt",
+        "Duck, salt, no corn or wheat",
+        "Duck, salt. Contains no chicken by-product meal, corn, wheat, or soy.",
+    ],
+)
+def test_absence_claim_negates_each_of_its_terms(label):
+    assert get_flagged_allergens(label) == {"duck"}
+
+
+@pytest.mark.parametrize(
+    "label", ["Lamb, no added sugar, chicken or turkey fat", "Lamb without bone and chicken, rice"]
+)
+def test_negation_inside_the_list_covers_only_the_next_term(label):
+    assert get_chicken_result(label).status == "contains"
 
 
 @pytest.mark.parametrize("claim", ["chicken-free", "no chicken", "free from chicken"])

@@ -28,6 +28,13 @@ raw_material_strategy = st.sampled_from(["Lamb", "oil 1,2%", "fish (cod, hake)",
             ["Lamb", "vitamins [A, C (ascorbic acid)]", "vitamin D3 3,300 I.U./kg."],
             id="nested brackets and thousands separator",
         ),
+        pytest.param("INGREDIENTS: Duck, vitamin E.", ["Duck", "vitamin E"], id="heading, period"),
+        pytest.param("_Composition :_ Canard, riz", ["Canard", "riz"], id="heading with markup"),
+        pytest.param("With tuna: tuna, salt", ["With tuna: tuna", "salt"], id="variety name"),
+        pytest.param(
+            "Beef\r\nLiver (4%,\ndried)", ["Beef", "Liver (4%, dried)"], id="one per line"
+        ),
+        pytest.param("Duck, sweet\npotato", ["Duck", "sweet potato"], id="line wrap"),
         pytest.param("Red 40,salt,4% rice", ["Red 40", "salt", "4% rice"], id="digit on one side"),
         pytest.param("Duck (4%, rice, salt", ["Duck (4%", "rice", "salt"], id="unclosed bracket"),
         pytest.param("Duck), fish (cod, hake)", ["Duck)", "fish (cod, hake)"], id="unopened"),
@@ -46,10 +53,10 @@ def test_split_label_handles_deep_nesting():
 
 @seeded_settings
 @given(label_strategy)
-def test_split_label_removes_only_separators_and_whitespace(label):
+def test_split_label_removes_only_punctuation_and_whitespace(label):
     joined_text = "".join(split_label(label))
 
-    assert re.sub(r"[\s,;]", "", joined_text) == re.sub(r"[\s,;]", "", label)
+    assert re.sub(r"[\s,;.]", "", joined_text) == re.sub(r"[\s,;.]", "", label)
 
 
 @seeded_settings
