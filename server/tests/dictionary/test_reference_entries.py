@@ -1,4 +1,5 @@
 from collections import Counter
+from urllib.parse import urlparse
 
 import pytest
 
@@ -50,6 +51,21 @@ def test_no_dangerous_food_has_a_safe_amount():
     }
 
     assert first_words == {"None"}
+
+
+def test_sources_are_veterinary_poison_control_university_or_journal_sites():
+    source_urls = [reference.source_url for reference in REFERENCES if reference.source_url]
+
+    assert {urlparse(url).hostname for url in source_urls} == {
+        "frontiersin.org",
+        "lortsmith.com",
+        "news.health.ufl.edu",
+        "vetmeds.org",
+        "www.animalpoisonline.co.uk",
+        "www.aspcapro.org",
+        "www.msdvetmanual.com",
+        "www.petpoisonhelpline.com",
+    }
 
 
 def test_second_load_changes_nothing(client, database):

@@ -68,6 +68,10 @@ const SUBJECT_PHRASES = [
   'can pets',
   'for pets',
   'to pets',
+  // Breeds whose name contains a food.
+  'pit bull',
+  'chocolate lab',
+  'chocolate labrador',
 ];
 
 const CONNECTING_PHRASES = [

@@ -54,6 +54,11 @@ describe('matches', () => {
     ['brownies', 'Chocolate dessert', 'dangerous'],
     ['tomato leaf', 'Green tomato and tomato plant', 'dangerous'],
     ['undercooked chicken', 'Raw meat', 'dangerous'],
+    ['tea tree oil', 'Concentrated herb oil', 'dangerous'],
+    ['raw ground beef', 'Raw meat', 'dangerous'],
+    ['peach seed', 'Stone fruit pit', 'dangerous'],
+    ['no sugar peanut butter', 'Sugar-free food', 'dangerous'],
+    ['carrot cake', 'Raisin bread', 'dangerous'],
     ['banana bread', 'Cake and cookies', 'caution'],
   ])('answers "%s" with %s, which is %s for dogs', (query, name, verdictDog) => {
     expect(searchDictionary(REFERENCE_ENTRIES, query).matches[0]).toMatchObject({
@@ -67,6 +72,7 @@ describe('matches', () => {
     'Are carrots safe for cats?',
     'is it ok to give my puppy a piece of cooked carrot',
     'are carrots toxic to dogs',
+    'can my pit bull eat carrots',
     'Are carrots poisonous?',
   ])('ignores the filler in "%s"', (query) => {
     expect(searchNames(query).matches).toEqual(['Carrot']);
