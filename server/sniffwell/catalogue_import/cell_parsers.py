@@ -1,5 +1,6 @@
 """Parsers for single cells. Each raises ValueError for a value that it would have to guess."""
 
+import html
 import re
 from collections.abc import Mapping
 from decimal import Decimal
@@ -30,6 +31,8 @@ _BLANK_MARKERS = {
 }
 
 _SPREADSHEET_ERROR_PATTERN = re.compile(r"#(DIV/0!|NAME\?|NULL!|NUM!|REF!|VALUE!)")
+# Web shops export "&amp;". html.unescape alone would also convert the "&reg" of "lean&regular".
+_HTML_ENTITY_PATTERN = re.compile(r"&#?\w+;")
 
 _BOUND = r"\(?(?:min|max)(?:imum)?\.?\)?:?"
 _PERCENT_PATTERN = re.compile(
@@ -70,7 +73,7 @@ def is_blank(text: str) -> bool:
 def parse_text(text: str) -> str:
     if _SPREADSHEET_ERROR_PATTERN.fullmatch(text):
         raise ValueError(f"{text!r} is a spreadsheet error")
-    return text
+    return _HTML_ENTITY_PATTERN.sub(lambda entity: html.unescape(entity.group()), text)
 
 
 def parse_label(text: str) -> list[str]:

@@ -9,7 +9,7 @@ from sniffwell.catalogue_import.errors import ImportFileError
 
 # Detection cannot tell legacy code pages apart, so only the most common one is a candidate.
 ASSUMED_ENCODING = "cp1252"
-_CANDIDATE_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_32", ASSUMED_ENCODING]
+_CANDIDATE_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "utf_32", ASSUMED_ENCODING]
 # Text in another code page decodes as cp1252 to characters that Western labels rarely have:
 # "Łosoś" in cp1250 becomes "£osoœ".
 _UNEXPECTED_CHARACTER_PATTERN = re.compile(

@@ -30,6 +30,7 @@ _FIELDS_BY_HEADER_KEY = {
     for field, names in _HEADER_NAMES_BY_FIELD.items()
     for name in names.split(",")
 }
+_MAX_HEADER_NAME_LENGTH = 40
 # Any other qualifier, such as "dry matter" or "g/kg", changes the meaning of a column's values,
 # so it leaves the column unrecognized.
 _NEUTRAL_QUALIFIER_PATTERN = re.compile(
@@ -59,6 +60,12 @@ def find_field(header_name: str) -> str | None:
 def is_header_row(cells: Sequence[str]) -> bool:
     fields = {find_field(cell) for cell in cells}
     return "name" in fields and ("brand" in fields or "barcode" in fields)
+
+
+def is_further_header_row(cells: Sequence[str]) -> bool:
+    """Stricter than is_header_row, because a product can be named "Product" by "Brand"."""
+    short_cells = [cell for cell in cells if 0 < len(cell) <= _MAX_HEADER_NAME_LENGTH]
+    return is_header_row(short_cells) and sum(bool(find_field(cell)) for cell in short_cells) > 2
 
 
 def parse_header(cells: Sequence[str]) -> Header:

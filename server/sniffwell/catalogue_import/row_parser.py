@@ -64,6 +64,9 @@ class RowParser:
 
     def parse_row(self, row: SourceRow) -> ProductRow:
         self._check_structure(row)
+        for field in ("name", "brand"):
+            if "\n" in (self._parse_cell(row, field, str) or ""):
+                self._add_warning(row, field, "joined several lines; check for an unclosed quote")
         values = dict(self._defaults)
         for field, parse_text in _PARSERS_BY_FIELD.items():
             if (value := self._parse_cell(row, field, parse_text)) is not None:

@@ -10,7 +10,12 @@ from zipfile import BadZipFile, ZipFile, is_zipfile
 
 from sniffwell.catalogue_import.encodings import detect_encoding
 from sniffwell.catalogue_import.errors import ImportFileError
-from sniffwell.catalogue_import.headers import Header, is_header_row, parse_header
+from sniffwell.catalogue_import.headers import (
+    Header,
+    is_further_header_row,
+    is_header_row,
+    parse_header,
+)
 from sniffwell.catalogue_import.row_readers import (
     SourceRow,
     list_worksheet_names,
@@ -102,5 +107,12 @@ def _find_header_row(readers: dict[str, RowReader]) -> tuple[str, SourceRow]:
 
 def _read_data_rows(read_rows: RowReader, header_row: SourceRow) -> Iterator[SourceRow]:
     for row in islice(read_rows(), header_row.number, None):
-        if row.syntax_error or (any(row.cells) and row.cells != header_row.cells):
+        if row.cells == header_row.cells:
+            continue
+        if is_further_header_row(row.cells):
+            raise ImportFileError(
+                f"row {row.number} is a header that differs from row {header_row.number}; "
+                "save each table in its own file"
+            )
+        if row.syntax_error or any(row.cells):
             yield row

@@ -36,6 +36,19 @@ def test_assumed_encoding_is_reported(run_import):
     assert "Warning: the file is not Unicode, so cp1252 (Western) is assumed" in result.output
 
 
+def test_html_entities_are_decoded(run_import, list_products):
+    run_import("name,brand,ingredients", "Duck &amp; Rice,Tumble,Duck &amp; rice")
+
+    [product] = list_products()
+    assert (product["name"], product["rawMaterials"]) == ("Duck & Rice", ["Duck & rice"])
+
+
+def test_name_that_spans_lines_is_reported(run_import):
+    result = run_import("name,brand", '"Stick,Tumble', 'Bone 6",Tumble')
+
+    assert "Row 2, column 'name': warning: joined several lines" in result.output
+
+
 def test_ignored_columns_are_named(run_import):
     assert "Ignored columns: 'Price'" in run_import("name,brand,Price", "A,Tumble,9").output
 

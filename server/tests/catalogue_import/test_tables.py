@@ -89,6 +89,12 @@ def test_utf_8_file_with_one_cp1252_row_is_refused(file_path):
         open_table(file_path)
 
 
+def test_repeated_header_is_skipped(file_path):
+    file_path.write_text("name,brand,fat\nProduct,Brand,8\nname,brand,fat\nB,Tumble,9")
+
+    assert read_cells(file_path) == [["Product", "Brand", "8"], ["B", "Tumble", "9"]]
+
+
 def test_row_numbers_count_title_and_empty_rows(file_path):
     file_path.write_text('Spring range\n\nNAME,Brand\n"Two\nlines",A\n,\nDuck,B\n')
 
@@ -125,6 +131,7 @@ def test_workbook_with_two_product_tables_is_refused(file_path):
         ("", "no header in the first 50 rows"),
         ("Duck,Tumble", "no header in the first 50 rows"),
         ("name,title,brand", "columns 'name' and 'title' both map to name"),
+        ("name,brand,protein,fat\nA,B,28,8\nName,Brand,Fat,Protein\nC,B,8,28", "row 3 is a header"),
     ],
 )
 def test_unusable_header_is_refused(file_path, text, expected_message):
