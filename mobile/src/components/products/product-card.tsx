@@ -12,7 +12,7 @@ import { BORDER_WIDTH, RADIUS } from '@/constants/spacing';
 import { createStyles } from '@/hooks/create-styles';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
 import { useSelectedPet } from '@/lib/pets/use-selected-pet';
-import { findAllergenWarnings, isUncheckedForPet } from '@/lib/products/pet-fit';
+import { findAllergenWarnings, isMadeForSpecies, isUncheckedForPet } from '@/lib/products/pet-fit';
 import { getProductTypeLabel, getTargetLabel } from '@/lib/products/product-labels';
 import { useOpenProduct } from '@/lib/products/use-open-product';
 
@@ -46,7 +46,10 @@ export const ProductCard = memo(function ProductCard({
   const { t } = useTranslation('products');
   const styles = useStyles();
   const openProduct = useOpenProduct();
-  const pet = useSelectedPet();
+  const selectedPet = useSelectedPet();
+  // A card does not name the pet, so a dog's warning on a cat food would be read as the cat's.
+  const pet =
+    selectedPet && isMadeForSpecies(product, selectedPet.species) ? selectedPet : undefined;
   const warnings = findAllergenWarnings(product, pet);
   const hasPhoto = product.imageUrls.length > 0;
   const matchedRawMaterials = [...new Set(warnings.map((warning) => warning.rawMaterial))];
@@ -76,7 +79,6 @@ export const ProductCard = memo(function ProductCard({
         <Row gap="xs" wrap>
           <Badge tone="outline" label={getProductTypeLabel(product)} />
           <Badge tone="outline" label={getTargetLabel(product)} />
-
           {isUncheckedForPet(product, pet) && <Badge label={t('card.unchecked')} />}
         </Row>
         {warnings.length > 0 && (

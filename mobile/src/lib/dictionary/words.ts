@@ -1,3 +1,5 @@
+import { foldText } from '@/lib/text/fold-text';
+
 /** Punctuation that separates the items of a list. A phrase never spans it. */
 const SEGMENT_SEPARATOR = /[,;:.!?/|+\n、。]|\s[-–—]\s/;
 
@@ -13,10 +15,7 @@ const SYNONYMS = new Map([
 
 /** Splits `text` into list items, and each item into lowercase words without accents. */
 export function splitSegments(text: string): string[][] {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’`]/g, '')
+  return foldText(text)
     .replace(/&/g, ' and ')
     .split(SEGMENT_SEPARATOR)
     .map((segment) =>

@@ -4,6 +4,7 @@ import type {
   PetDetail,
   ProductAllergen,
   ProductSummary,
+  Species,
 } from '@/lib/api/generated/types.gen';
 
 export function getPetLifeStage(pet: PetDetail): Exclude<LifeStage, 'all'> {
@@ -36,6 +37,10 @@ export function findAllergenWarnings(
 export function isUncheckedForPet(product: ProductSummary, pet: PetDetail | undefined): boolean {
   if (!pet || pet.avoidedAllergens.length === 0) return false;
   return product.hasUnknownAllergens && findAllergenWarnings(product, pet).length === 0;
+}
+
+export function isMadeForSpecies({ species }: ProductSummary, petSpecies: Species): boolean {
+  return species === 'both' || species === petSpecies;
 }
 
 /** The species or life stage that the product is made for, when it is not the pet's. */

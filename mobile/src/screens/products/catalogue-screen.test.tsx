@@ -121,6 +121,15 @@ it('names the ingredient that the selected pet avoids on a card', async () => {
   expect(screen.getByText('“Chicken fat”')).toBeOnTheScreen();
 });
 
+it('omits the allergen badge on a product for the other species', async () => {
+  const catFood = { ...salmonKibble, id: '3', species: 'cat' as const };
+  mockApi('GET /products', buildProductPage([salmonKibble, catFood]));
+
+  await renderForPetAvoidingChicken();
+
+  expect(await screen.findAllByLabelText('Contains chicken')).toHaveLength(1);
+});
+
 it('marks a card whose label cannot be checked for the selected pet', async () => {
   mockApi('GET /products', buildProductPage([buildProductSummary({ hasUnknownAllergens: true })]));
 
@@ -139,7 +148,7 @@ it('excludes the allergens of the selected pet on request', async () => {
   await waitFor(() => expect(getLastSearch()?.excludedAllergens).toBe('chicken'));
 });
 
-it('searches the viewed products while offline', async () => {
+it('searches the viewed products while offline, ignoring accents', async () => {
   for (const product of [salmonKibble, duckStew]) {
     queryClient.setQueryData(
       buildProductQueryOptions(product.id).queryKey,
@@ -148,7 +157,7 @@ it('searches the viewed products while offline', async () => {
   }
   setOnline(false);
 
-  await renderScreen('Catalogue', { params: { query: 'stew' } });
+  await renderScreen('Catalogue', { params: { query: 'stéw' } });
 
   expect(await screen.findByTestId('product-card')).toHaveTextContent(/Duck Stew/);
 });

@@ -17,7 +17,7 @@ export function SavedProductsScreen() {
     <Screen isGrouped header={<StackHeader title={t('saved.title')} />}>
       <MemberGate>
         <SavedProductList />
-      </MemberGate>{' '}
+      </MemberGate>
     </Screen>
   );
 }
