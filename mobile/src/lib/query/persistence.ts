@@ -9,6 +9,7 @@ import Constants from 'expo-constants';
 
 import { useSessionStore } from '@/lib/auth/session-store';
 
+import { migrateCache } from './cache-migration';
 import { deserializeCache, serializeCache } from './cache-serialization';
 import { queryClient } from './query-client';
 
@@ -18,15 +19,17 @@ export const PERSIST_PRIVATE = { meta: { persistence: 'private' }, gcTime: Infin
 /** The same for a response that is identical for every user. It outlives a sign-out. */
 export const PERSIST_PUBLIC = { meta: { persistence: 'public' }, gcTime: Infinity };
 
+const APP_VERSION = Constants.expoConfig?.version ?? '';
+
 const persistOptions = {
   queryClient,
-  // Response types can change with each release, so a release starts with an empty cache.
-  buster: Constants.expoConfig?.version,
+  buster: APP_VERSION,
   persister: createAsyncStoragePersister({
     key: 'query-cache',
     storage: AsyncStorage,
     serialize: (client) => serializeCache(client, useSessionStore.getState().ownerId),
-    deserialize: (text) => deserializeCache(text, useSessionStore.getState().ownerId),
+    deserialize: (text) =>
+      migrateCache(deserializeCache(text, useSessionStore.getState().ownerId), APP_VERSION),
   }),
 };
 
