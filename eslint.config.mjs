@@ -95,6 +95,11 @@ export default defineConfig([
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
           message: 'Declare colors in constants/colors.ts.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'React Native cannot render a string outside <Text>.',
+        },
       ],
     },
   },

@@ -52,7 +52,12 @@ export const ProductCard = memo(function ProductCard({
     selectedPet && isMadeForSpecies(product, selectedPet.species) ? selectedPet : undefined;
   const warnings = findAllergenWarnings(product, pet);
   const hasPhoto = product.imageUrls.length > 0;
-  const matchedRawMaterials = [...new Set(warnings.map((warning) => warning.rawMaterial))];
+  // A raw material that only repeats its badge, such as "Chicken", is not quoted.
+  const quotedRawMaterials = new Set(
+    warnings.flatMap(({ allergen, rawMaterial }) =>
+      rawMaterial?.toLowerCase() === allergen ? [] : rawMaterial,
+    ),
+  );
   return (
     <Touchable
       testID="product-card"
@@ -92,7 +97,8 @@ export const ProductCard = memo(function ProductCard({
               numberOfLines={1}
               style={styles.matchedRawMaterials}
             >
-              {t('card.matchedIngredients', { ingredients: matchedRawMaterials.join(', ') })}
+              {quotedRawMaterials.size > 0 &&
+                t('card.matchedIngredients', { ingredients: [...quotedRawMaterials].join(', ') })}
             </Text>
           </Row>
         )}
