@@ -10,6 +10,8 @@ import { getLifeStageLabel, PRODUCT_CATEGORIES } from '@/lib/products/product-la
 
 import { BarcodeField, type BarcodeFieldProps } from './barcode-field';
 
+const TEXT_FIELD_NAMES = ['brand', 'name'] as const;
+
 export function IdentityFields({ control, productId }: BarcodeFieldProps) {
   const { t } = useTranslation(['catalogue-requests', 'products']);
   return (
@@ -17,7 +19,7 @@ export function IdentityFields({ control, productId }: BarcodeFieldProps) {
       <Divider />
       <SectionHeader title={t('productForm.identityTitle')} />
       <BarcodeField control={control} productId={productId} />
-      {(['brand', 'name'] as const).map((name) => (
+      {TEXT_FIELD_NAMES.map((name) => (
         <TextField
           key={name}
           control={control}

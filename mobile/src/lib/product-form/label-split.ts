@@ -13,7 +13,8 @@ export function useLabelSplit(labelText: string) {
   return useQuery({
     queryKey: [{ _id: 'splitLabel', labelText }],
     queryFn: () => fetchRawMaterials(labelText),
-    placeholderData: keepPreviousData,
+    enabled: labelText !== '',
+    placeholderData: labelText === '' ? undefined : keepPreviousData,
   });
 }
 
