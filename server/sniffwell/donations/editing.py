@@ -6,8 +6,8 @@ from sniffwell.audit_log.models import AuditAction
 from sniffwell.audit_log.service import Snapshot, record_moderator_action
 from sniffwell.core.clock import Clock
 from sniffwell.core.database import lock_row
-from sniffwell.core.error_codes import ErrorCode
-from sniffwell.core.errors import ApiError, InvalidFieldError
+from sniffwell.core.errors import InvalidFieldError
+from sniffwell.core.versions import check_version
 from sniffwell.donations.models import Campaign
 from sniffwell.donations.schemas import CampaignFields, CampaignUpdate
 from sniffwell.donations.service import check_campaign_active
@@ -33,11 +33,7 @@ def update_campaign(
 ) -> Campaign:
     moderator = lock_user(session, moderator_id)
     campaign = lock_row(session, Campaign, campaign_id)
-    if update.version != campaign.version:
-        raise ApiError(
-            ErrorCode.EDIT_CONFLICT,
-            f"version={update.version} differs from the stored version={campaign.version}",
-        )
+    check_version(campaign, update.version)
     if update.ends_at != campaign.ends_at:
         _check_ends_in_future(clock, update)
     _save_campaign(session, clock, moderator, campaign, update)

@@ -7,8 +7,8 @@ from sqlalchemy.orm import Session
 from sniffwell.audit_log.models import AuditAction
 from sniffwell.core.clock import Clock
 from sniffwell.core.database import lock_row
-from sniffwell.core.error_codes import ErrorCode
-from sniffwell.core.errors import ApiError, InvalidFieldError
+from sniffwell.core.errors import InvalidFieldError
+from sniffwell.core.versions import check_version
 from sniffwell.products.service import get_product
 from sniffwell.trials.audit import record_event_action
 from sniffwell.trials.errors import TrialStatusError
@@ -34,7 +34,8 @@ def update_event(
     session: Session, clock: Clock, moderator_id: int, event_id: int, update: TrialEventUpdate
 ) -> TrialEvent:
     moderator = lock_user(session, moderator_id)
-    event = _lock_event_version(session, event_id, update.version)
+    event = lock_row(session, TrialEvent, event_id)
+    check_version(event, update.version)
     if event.is_published:
         _check_published_edit(clock, event, update)
     before = _build_snapshot(event)
@@ -49,7 +50,8 @@ def publish_event(
     session: Session, clock: Clock, moderator_id: int, event_id: int, version: int
 ) -> TrialEvent:
     moderator = lock_user(session, moderator_id)
-    event = _lock_event_version(session, event_id, version)
+    event = lock_row(session, TrialEvent, event_id)
+    check_version(event, version)
     if event.is_published:
         raise TrialStatusError(f"event_id={event.id} is published already")
     _check_deadline_in_future(clock, _read_fields(event))
@@ -78,16 +80,6 @@ def delete_event(session: Session, clock: Clock, moderator_id: int, event_id: in
     action = AuditAction.TRIAL_EVENT_DELETED
     record_event_action(session, clock, moderator, action, event, _build_snapshot(event), {})
     session.delete(event)
-
-
-def _lock_event_version(session: Session, event_id: int, expected_version: int) -> TrialEvent:
-    event = lock_row(session, TrialEvent, event_id)
-    if event.version != expected_version:
-        raise ApiError(
-            ErrorCode.EDIT_CONFLICT,
-            f"event_id={event.id} has version={event.version}, not {expected_version}",
-        )
-    return event
 
 
 def _check_published_edit(clock: Clock, event: TrialEvent, fields: TrialEventFields) -> None:
