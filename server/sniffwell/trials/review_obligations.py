@@ -55,7 +55,10 @@ def schedule_review_notifications(application: TrialApplication) -> None:
     if application.review_due_at is None or application.reviewed_at is not None:
         application.notify_due_soon_at = application.notify_overdue_at = None
     else:
-        application.notify_due_soon_at = application.review_due_at - REMINDER_LEAD_TIME
+        remind_at = application.review_due_at - REMINDER_LEAD_TIME
+        # A reminder before the announcement would reveal the result.
+        follows_announcement = remind_at > application.event.announce_at
+        application.notify_due_soon_at = remind_at if follows_announcement else None
         # review_due_at itself is still on time.
         application.notify_overdue_at = application.review_due_at + timedelta.resolution
 

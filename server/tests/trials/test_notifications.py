@@ -10,6 +10,8 @@ from tests.support.trials import (
     REVIEW_DUE_AT,
     create_applicants,
     create_application,
+    create_event,
+    post_draw,
     run_trial_jobs,
 )
 
@@ -34,6 +36,19 @@ def test_announcement_notifies_every_applicant(client, event, clock, dependencie
         ["trialSelected"],
         ["trialSelected"],
     ]
+
+
+def test_reminder_of_a_short_review_period_does_not_reveal_the_result(
+    member, moderator, clock, dependencies
+):
+    event = create_event(moderator, reviewDueDays=2)
+    create_application(member, event)
+    clock.now = ANNOUNCE_AT - timedelta(hours=1)
+    post_draw(moderator, event).raise_for_status()
+
+    run_trial_jobs(dependencies)
+
+    assert list_notification_types(member) == []
 
 
 @pytest.mark.usefixtures("won_application")
