@@ -1,5 +1,5 @@
 from dataclasses import dataclass, field
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 from PIL.Image import Image
 from sqlalchemy.orm import Session
@@ -37,7 +37,8 @@ class SampleContext:
 
     def create_past_clock(self, age: timedelta) -> Clock:
         """Return a clock that makes a service date its rows age ago."""
-        return OffsetClock(self.dependencies.clock.time_zone, -age)
+        clock = self.dependencies.clock
+        return OffsetClock(clock.time_zone, clock.get_now() - age - datetime.now(UTC))
 
     def upload_picture(self, picture: Image, owner_id: int | None) -> str:
         return self.upload_encoded_image(encode_image(picture), owner_id)

@@ -1,7 +1,7 @@
 """Trial events in every status, dated relative to today."""
 
 import tomllib
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from pathlib import Path
 from random import Random
 
@@ -44,7 +44,7 @@ class SampleEvent(BaseModel):
     conditions: list[str]
     deadline_day: int
     announcement_delay_days: int = 1
-    opens_next_week: bool = False
+    opening_week: int = 0
     is_draft: bool = False
     applicant_share: float = 0
     logins: dict[str, bool] = {}
@@ -53,8 +53,10 @@ class SampleEvent(BaseModel):
 
 def load_trials(context: SampleContext) -> None:
     definitions = tomllib.loads(Path(__file__).with_suffix(".toml").read_text("utf-8"))["events"]
+    # Read once, because the load can cross midnight.
+    today = context.dependencies.clock.get_today()
     for sample in map(SampleEvent.model_validate, definitions):
-        event = _create_event(context, sample)
+        event = _create_event(context, sample, today)
         random = Random(sample.title)
         members = random.sample(
             context.members, round(sample.applicant_share * len(context.members))
@@ -77,10 +79,10 @@ def _create_clock_at(context: SampleContext, time: datetime) -> Clock:
     return context.create_past_clock(context.dependencies.clock.get_now() - time)
 
 
-def _create_event(context: SampleContext, sample: SampleEvent) -> TrialEvent:
+def _create_event(context: SampleContext, sample: SampleEvent, today: date) -> TrialEvent:
     clock = context.dependencies.clock
-    deadline_date = clock.get_today() + timedelta(days=sample.deadline_day)
-    open_date = min(clock.get_today(), deadline_date - timedelta(days=1))
+    deadline_date = today + timedelta(days=sample.deadline_day)
+    open_date = min(today, deadline_date - timedelta(days=1))
     monday = open_date - timedelta(days=open_date.weekday())
     announcement_date = deadline_date + timedelta(days=sample.announcement_delay_days)
     fields = TrialEventFields(
@@ -88,7 +90,7 @@ def _create_event(context: SampleContext, sample: SampleEvent) -> TrialEvent:
         title=sample.title,
         conditions=sample.conditions,
         slots=sample.slots,
-        week_start=monday + timedelta(weeks=1) if sample.opens_next_week else monday,
+        week_start=monday + timedelta(weeks=sample.opening_week),
         apply_until=clock.get_day_start(deadline_date) + timedelta(hours=23, minutes=59),
         announce_at=clock.get_day_start(announcement_date) + timedelta(hours=12),
     )
