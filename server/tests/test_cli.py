@@ -13,6 +13,12 @@ def test_grant_moderator_changes_role(member):
     assert get_body(member.get("/me"))["role"] == "moderator"
 
 
+def test_revoke_moderator_changes_role(moderator):
+    CliRunner().invoke(cli, ["revoke-moderator", moderator.email])
+
+    assert get_body(moderator.get("/me"))["role"] == "member"
+
+
 def test_grant_moderator_names_unknown_address():
     result = CliRunner().invoke(cli, ["grant-moderator", "unknown@example.com"])
 

@@ -50,6 +50,10 @@ def grant_moderator_role(user: User) -> None:
     user.role = Role.MODERATOR
 
 
+def revoke_moderator_role(user: User) -> None:
+    user.role = Role.MEMBER
+
+
 def set_suspended(user: User, suspended: bool) -> None:
     user.suspended = suspended
 
