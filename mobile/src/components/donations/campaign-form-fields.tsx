@@ -18,6 +18,7 @@ export function CampaignFormFields({ control }: CampaignFormFieldsProps) {
   const { t } = useTranslation('donations');
   return (
     <>
+      <PhotoField control={control} name="photoUrls" label={t('form.photo')} maxCount={1} />
       <TextField
         control={control}
         name="title"
@@ -56,7 +57,6 @@ export function CampaignFormFields({ control }: CampaignFormFieldsProps) {
         hint={t('form.endsAtHint')}
         placeholder={t('form.endsAtPlaceholder')}
       />
-      <PhotoField control={control} name="photoUrls" label={t('form.photo')} maxCount={1} />
     </>
   );
 }

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { WriteButton } from '@/components/auth/write-button';
-import { EditConflictNotice } from '@/components/ui/edit-conflict-notice';
+import { useEditConflict } from '@/components/moderator/use-edit-conflict';
 import { Form } from '@/components/ui/form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { CampaignSummary } from '@/lib/api/generated/types.gen';
@@ -25,27 +24,25 @@ import { CampaignFormFields } from './campaign-form-fields';
 export function CampaignForm({ latestCampaign }: { latestCampaign?: CampaignSummary }) {
   const { t } = useTranslation(['donations', 'common']);
   const navigation = useNavigation();
-  // The version that filled the form, which a refetch must not replace.
-  const [campaign, setCampaign] = useState(latestCampaign);
   const form = useForm({
-    resolver: zodResolver(buildCampaignFormSchema(campaign?.endsAt)),
-    defaultValues: buildCampaignFormValues(campaign),
+    resolver: zodResolver(buildCampaignFormSchema(latestCampaign?.endsAt)),
+    defaultValues: buildCampaignFormValues(latestCampaign),
   });
+  const { editedRecord: campaign, conflictProps } = useEditConflict(
+    form,
+    latestCampaign,
+    buildCampaignFormValues,
+  );
   const saveCampaign = useSaveCampaign(campaign);
   const endCampaign = useEndCampaign();
   const { allowExit } = useDiscardGuard(form.formState.isDirty);
-  const isSaved = Boolean(saveCampaign.data ?? endCampaign.data);
-  const hasConflict = latestCampaign?.version !== campaign?.version && !isSaved;
+  // Ending the campaign also advances its version.
+  const isEnding = endCampaign.isPending || endCampaign.data !== undefined;
 
   function closeForm(toastText: string): void {
     allowExit();
     navigation.goBack();
     showToast(toastText);
-  }
-
-  function loadLatestCampaign(): void {
-    setCampaign(latestCampaign);
-    form.reset(buildCampaignFormValues(latestCampaign));
   }
 
   async function submitCampaign(fields: CampaignFormOutput): Promise<void> {
@@ -68,8 +65,7 @@ export function CampaignForm({ latestCampaign }: { latestCampaign?: CampaignSumm
       form={form}
       submitLabel={campaign ? t('common:actions.save') : t('form.publish')}
       onSubmit={submitCampaign}
-      isSubmitDisabled={hasConflict}
-      secondaryAction={hasConflict && <EditConflictNotice onLoadLatest={loadLatestCampaign} />}
+      {...(isEnding ? { isSubmitDisabled: true } : conflictProps)}
     >
       <CampaignFormFields control={form.control} />
       {campaign?.status === 'active' && (

@@ -19,27 +19,12 @@ import { useSaveDeliveryAddress } from '@/lib/trials/trial-mutations';
 import type { ApplicationProps } from './application-notice';
 
 const ADDRESS_FIELDS = [
-  { name: 'recipientName', autoComplete: 'name', isOptional: false },
-  { name: 'street', autoComplete: 'street-address', isOptional: false },
-  { name: 'unit', autoComplete: 'address-line2', isOptional: true },
-  {
-    name: 'city',
-    autoComplete: 'postal-address-locality',
-    textContentType: 'addressCity',
-    isOptional: false,
-  },
-  {
-    name: 'region',
-    autoComplete: 'postal-address-region',
-    textContentType: 'addressState',
-    isOptional: true,
-  },
-  {
-    name: 'postalCode',
-    autoComplete: 'postal-code',
-    autoCapitalize: 'characters',
-    isOptional: false,
-  },
+  { name: 'recipientName', autoComplete: 'name' },
+  { name: 'street', autoComplete: 'street-address' },
+  { name: 'unit', autoComplete: 'address-line2' },
+  { name: 'city', autoComplete: 'postal-address-locality', textContentType: 'addressCity' },
+  { name: 'region', autoComplete: 'postal-address-region', textContentType: 'addressState' },
+  { name: 'postalCode', autoComplete: 'postal-code', autoCapitalize: 'characters' },
 ] as const;
 
 export function DeliveryAddressForm({
@@ -66,13 +51,12 @@ export function DeliveryAddressForm({
     <Form form={form} submitLabel={t('address.submit')} onSubmit={submitAddress}>
       <ProductRow product={event.product} />
       <Notice icon={Lock} message={t('address.privacy')} />
-      {ADDRESS_FIELDS.map(({ name, isOptional, ...inputProps }) => (
+      {ADDRESS_FIELDS.map(({ name, ...inputProps }) => (
         <TextField
           key={name}
           control={form.control}
           name={name}
           label={t(`address.${name}`)}
-          note={isOptional ? t('optional') : undefined}
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="next"
@@ -83,7 +67,6 @@ export function DeliveryAddressForm({
         control={form.control}
         name="phoneNumber"
         label={t('address.phoneNumber')}
-        note={t('optional')}
         hint={t('address.phoneNumberHint')}
         autoComplete="tel"
         inputMode="tel"

@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useEditConflict } from '@/components/moderator/use-edit-conflict';
 import { ProductRow } from '@/components/products/product-row';
 import { DateField } from '@/components/ui/date-field';
-import { EditConflictNotice } from '@/components/ui/edit-conflict-notice';
 import { Form } from '@/components/ui/form';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
@@ -35,23 +34,20 @@ interface EventFormProps {
 
 export function EventForm({ latestEvent, onSaved }: EventFormProps) {
   const { t } = useTranslation(['trials', 'common']);
-  // A refetch must not advance the version, or saving would overwrite an unseen edit.
-  const [event, setEvent] = useState(latestEvent);
-  const saveEvent = useSaveTrialEvent(event);
   const form = useForm({
     resolver: zodResolver(buildTrialEventSchema()),
-    defaultValues: buildTrialEventValues(event),
+    defaultValues: buildTrialEventValues(latestEvent),
   });
+  const { editedRecord: event, conflictProps } = useEditConflict(
+    form,
+    latestEvent,
+    buildTrialEventValues,
+  );
+  const saveEvent = useSaveTrialEvent(event);
   const { control } = form;
   const { allowExit } = useDiscardGuard(form.formState.isDirty);
   const isDraft = !event || event.status === 'draft';
   const isOpen = event?.status === 'open';
-  const hasConflict = latestEvent?.version !== event?.version && !saveEvent.data;
-
-  function loadLatestEvent(): void {
-    setEvent(latestEvent);
-    form.reset(buildTrialEventValues(latestEvent));
-  }
 
   async function submitEvent(fields: TrialEventOutput): Promise<void> {
     const savedEvent = await saveEvent.mutateAsync(fields);
@@ -65,8 +61,7 @@ export function EventForm({ latestEvent, onSaved }: EventFormProps) {
       form={form}
       submitLabel={t(isDraft ? 'editor.saveDraft' : 'common:actions.save')}
       onSubmit={submitEvent}
-      isSubmitDisabled={hasConflict}
-      secondaryAction={hasConflict && <EditConflictNotice onLoadLatest={loadLatestEvent} />}
+      {...conflictProps}
     >
       {isOpen && <Notice message={t('editor.openNotice')} />}
       {isOpen ? <ProductRow product={event.product} /> : <EventProductField form={form} />}
@@ -105,7 +100,6 @@ export function EventForm({ latestEvent, onSaved }: EventFormProps) {
         control={control}
         name="conditions"
         label={t('editor.conditions')}
-        note={t('optional')}
         hint={t('editor.conditionsHint')}
         multiline
       />

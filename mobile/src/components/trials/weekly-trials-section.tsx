@@ -36,7 +36,7 @@ export function WeeklyTrialsSection() {
 function TrialCarousel({ events }: { events: TrialEventItem[] }) {
   const { width: windowWidth } = useWindowDimensions();
   // With several cards, the edge of the next one shows that the row scrolls.
-  const trailingWidth = events.length > 1 ? SPACING.lg : 0;
+  const trailingWidth = events.length > 1 ? SPACING.xl : 0;
   const cardWidth = Math.min(windowWidth - 2 * GUTTER - trailingWidth, MAX_CARD_WIDTH);
   return (
     <ScrollView

@@ -1,3 +1,4 @@
+import { getCampaignOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import {
   createCampaign,
   createDonation,
@@ -7,6 +8,7 @@ import {
 import type { CampaignSummary } from '@/lib/api/generated/types.gen';
 import { INVALIDATED_OPERATIONS } from '@/lib/live-updates/invalidated-operations';
 import { uploadPhotos } from '@/lib/media/upload-photos';
+import { queryClient } from '@/lib/query/query-client';
 import { useWriteMutation } from '@/lib/query/use-write-mutation';
 
 import type { CampaignFormOutput } from './campaign-form-schema';
@@ -17,6 +19,14 @@ export function useCreateDonation(campaignId: string) {
       createDonation({ body: { campaignId, amount }, headers }),
     invalidates: [...INVALIDATED_OPERATIONS.campaign, ...INVALIDATED_OPERATIONS.points],
   });
+}
+
+/** Closing the editor cancels the refetch, and a reopened editor starts from the cached version. */
+function updateCachedCampaign(savedCampaign: CampaignSummary): void {
+  queryClient.setQueryData(
+    getCampaignOptions({ path: { id: savedCampaign.id } }).queryKey,
+    (campaign) => campaign && { ...campaign, ...savedCampaign },
+  );
 }
 
 /** Updates the given version of `campaign`, or creates a campaign when it is undefined. */
@@ -33,6 +43,7 @@ export function useSaveCampaign(campaign: CampaignSummary | undefined) {
         : createCampaign({ body, headers });
     },
     invalidates: INVALIDATED_OPERATIONS.campaign,
+    onSuccess: updateCachedCampaign,
   });
 }
 
@@ -40,5 +51,6 @@ export function useEndCampaign() {
   return useWriteMutation({
     sendRequest: (id: string) => endCampaign({ path: { id } }),
     invalidates: INVALIDATED_OPERATIONS.campaign,
+    onSuccess: updateCachedCampaign,
   });
 }

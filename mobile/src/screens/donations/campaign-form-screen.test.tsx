@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { refetchActiveQueries } from '@/lib/query/query-client';
 import { buildAccount } from '@/test-support/builders';
 import { buildCampaign } from '@/test-support/donation-builders';
 import { fillField, pickDate, pressButton, pressDialogButton } from '@/test-support/form-actions';
@@ -55,7 +56,7 @@ it('rejects a new end in the past', async () => {
   await pickDate('Ends', new Date(2020, 0, 6));
   await pressButton('Save');
 
-  expect(await screen.findByText('Choose a time in the future.')).toBeVisible();
+  expect(await screen.findByText('Pick a time in the future.')).toBeVisible();
 });
 
 it('saves an ended campaign with its stored end', async () => {
@@ -82,6 +83,18 @@ it('loads the newer version after an edit conflict', async () => {
   await pressButton('Load their version');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Spring meals');
+});
+
+it('shows no conflict when a refetch returns its own pending save', async () => {
+  await renderEditor();
+  mockApi('GET /campaigns/1', buildCampaign({ version: 2 }));
+  mockApi('PUT /moderator/campaigns/1', () => new Promise(() => {}));
+
+  await pressButton('Save');
+  await act(refetchActiveQueries);
+
+  await waitFor(() => expect(getRequests('GET /campaigns/1')).toHaveLength(2));
+  expect(screen.queryByText('Someone else changed this')).toBeNull();
 });
 
 it('ends a campaign after confirmation', async () => {

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ModeratorGate } from '@/components/auth/moderator-gate';
 import { CampaignForm } from '@/components/donations/campaign-form';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { StackHeader } from '@/components/ui/header';
-import { Column } from '@/components/ui/layout';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
 import type { ScreenProps } from '@/constants/routes';
 import { useCampaign } from '@/lib/donations/use-campaigns';
 
@@ -24,15 +23,8 @@ export function CampaignFormScreen({ route }: ScreenProps<'CampaignForm'>) {
 }
 
 function StoredCampaignForm({ campaignId }: { campaignId: string }) {
-  const skeleton = (
-    <Column gap="xl" padding="lg">
-      <Skeleton height={48} />
-      <Skeleton height={48} />
-      <Skeleton height={140} />
-    </Column>
-  );
   return (
-    <QueryContent query={useCampaign(campaignId)} skeleton={skeleton}>
+    <QueryContent query={useCampaign(campaignId)} skeleton={<FormSkeleton />}>
       {(campaign) => <CampaignForm key={campaign.id} latestCampaign={campaign} />}
     </QueryContent>
   );

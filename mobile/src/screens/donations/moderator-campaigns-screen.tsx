@@ -1,9 +1,8 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { ModeratorGate } from '@/components/auth/moderator-gate';
 import { CampaignList } from '@/components/donations/campaign-list';
-import { FloatingButton } from '@/components/ui/floating-button';
+import { CreateButton } from '@/components/moderator/create-button';
 import { StackHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
@@ -14,8 +13,7 @@ export function ModeratorCampaignsScreen({ navigation }: ScreenProps<'ModeratorC
     <Screen isGrouped header={<StackHeader title={t('moderator.title')} />}>
       <ModeratorGate>
         <CampaignList destination="CampaignForm" hasFloatingButton />
-        <FloatingButton
-          icon={Plus}
+        <CreateButton
           label={t('moderator.add')}
           onPress={() => navigation.navigate('CampaignForm')}
         />

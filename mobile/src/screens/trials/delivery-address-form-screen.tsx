@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberGate } from '@/components/auth/member-gate';
 import { DeliveryAddressForm } from '@/components/trials/delivery-address-form';
-import { TrialFormSkeleton } from '@/components/trials/trial-form-skeleton';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { StackHeader } from '@/components/ui/header';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
@@ -20,7 +20,7 @@ export function DeliveryAddressFormScreen({
   return (
     <Screen header={<StackHeader leading="close" title={t('address.title')} />}>
       <MemberGate>
-        <QueryContent query={eventQuery} skeleton={<TrialFormSkeleton />}>
+        <QueryContent query={eventQuery} skeleton={<FormSkeleton />}>
           {(event) =>
             event.application?.acceptsDeliveryAddress ? (
               <DeliveryAddressForm

@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Dices from 'lucide-react-native/icons/dices';
 import Gift from 'lucide-react-native/icons/gift';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { ModeratorGate } from '@/components/auth/moderator-gate';
+import { CreateButton } from '@/components/moderator/create-button';
 import { TrialCard, TrialCardSkeleton } from '@/components/trials/trial-card';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
-import { FloatingButton } from '@/components/ui/floating-button';
 import { StackHeader } from '@/components/ui/header';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
 import type { ModeratorTrialEvent } from '@/lib/api/generated/types.gen';
-import { runWriteAction } from '@/lib/auth/write-action';
 import { useModeratorTrialEvents } from '@/lib/trials/trial-queries';
 
 export function ModeratorTrialsScreen() {
@@ -47,10 +45,9 @@ function EventList() {
           />
         }
       />
-      <FloatingButton
-        icon={Plus}
+      <CreateButton
         label={t('moderator.create')}
-        onPress={() => runWriteAction(() => navigation.navigate('TrialEventForm'))}
+        onPress={() => navigation.navigate('TrialEventForm')}
       />
     </>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberGate } from '@/components/auth/member-gate';
 import { ApplicationForm } from '@/components/trials/application-form';
-import { TrialFormSkeleton } from '@/components/trials/trial-form-skeleton';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { StackHeader } from '@/components/ui/header';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
@@ -20,9 +20,9 @@ export function TrialApplicationFormScreen({
   return (
     <Screen header={<StackHeader leading="close" title={t('apply.title')} />}>
       <MemberGate>
-        <QueryContent query={petsQuery} skeleton={<TrialFormSkeleton />}>
+        <QueryContent query={petsQuery} skeleton={<FormSkeleton />}>
           {() => (
-            <QueryContent query={eventQuery} skeleton={<TrialFormSkeleton />}>
+            <QueryContent query={eventQuery} skeleton={<FormSkeleton />}>
               {(event) => <ApplicationForm event={event} onSaved={navigation.goBack} />}
             </QueryContent>
           )}

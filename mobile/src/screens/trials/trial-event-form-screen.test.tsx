@@ -26,7 +26,7 @@ describe('TrialEventFormScreen', () => {
     await pressButton('Product, Choose a product');
     await pressButton(/Salmon & Sweet Potato Adult/);
     await userEvent.press(screen.getByRole('radio', { name: 'Apr 13' }));
-    await fillField('Conditions', ' One bag \n\nFor adults');
+    await fillField('Conditions (optional)', ' One bag \n\nFor adults');
     await pressButton('Save draft');
 
     expect(await screen.findByText('Trial saved.')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ModeratorGate } from '@/components/auth/moderator-gate';
 import { EventForm } from '@/components/trials/event-form';
-import { TrialFormSkeleton } from '@/components/trials/trial-form-skeleton';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { StackHeader } from '@/components/ui/header';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
@@ -29,7 +29,7 @@ export function TrialEventFormScreen({ route, navigation }: ScreenProps<'TrialEv
 function EventEditor({ eventId, onSaved }: { eventId: string; onSaved: () => void }) {
   const eventQuery = useModeratorTrialEvent(eventId);
   return (
-    <QueryContent query={eventQuery} skeleton={<TrialFormSkeleton />}>
+    <QueryContent query={eventQuery} skeleton={<FormSkeleton />}>
       {(event) => <EventForm latestEvent={event} onSaved={onSaved} />}
     </QueryContent>
   );

@@ -2,7 +2,7 @@ import { Column } from '@/components/ui/layout';
 import { Skeleton } from '@/components/ui/skeleton';
 import { MIN_HEIGHT } from '@/constants/spacing';
 
-export function TrialFormSkeleton() {
+export function FormSkeleton() {
   return (
     <Column gap="xl" padding="lg">
       <Skeleton height={MIN_HEIGHT.control} />
