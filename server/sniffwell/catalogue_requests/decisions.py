@@ -11,6 +11,7 @@ from sniffwell.core.clock import Clock
 from sniffwell.core.database import get_row, lock_row
 from sniffwell.core.error_codes import ErrorCode
 from sniffwell.core.errors import ApiError, InvalidFieldError
+from sniffwell.core.versions import check_version
 from sniffwell.live_updates.models import LiveUpdateType
 from sniffwell.live_updates.service import publish_live_update
 from sniffwell.media.service import adopt_uploads
@@ -90,7 +91,7 @@ def _lock_reviewed_product(
             "productVersion", f"productVersion is required for type={request.type}"
         )
     product = products.lock_product(session, request.product_id)
-    products.check_product_version(product, expected_version)
+    check_version(product, expected_version)
     return product
 
 

@@ -11,6 +11,7 @@ from sniffwell.core.database import lock_row
 from sniffwell.core.error_codes import ErrorCode
 from sniffwell.core.errors import ApiError
 from sniffwell.core.text import fold_text
+from sniffwell.core.versions import check_version
 from sniffwell.dictionary.models import MAX_NAME_KEY_LENGTH, DictionaryEntry
 from sniffwell.dictionary.schemas import DictionaryEntryFields, DictionaryEntryUpdate
 from sniffwell.users.service import lock_user
@@ -44,11 +45,7 @@ def update_entry(
 ) -> DictionaryEntry:
     moderator = lock_user(session, moderator_id)
     entry = lock_row(session, DictionaryEntry, entry_id)
-    if update.version != entry.version:
-        raise ApiError(
-            ErrorCode.EDIT_CONFLICT,
-            f"version={update.version} differs from the stored version={entry.version}",
-        )
+    check_version(entry, update.version)
     _check_less_strict_confirmed(entry, update)
     previous_fields = read_fields(entry)
     _save_moderator_edit(session, entry, update)

@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session
 from sniffwell.audit_log.models import AuditAction
 from sniffwell.audit_log.service import Snapshot, record_moderator_action
 from sniffwell.core.clock import Clock
+from sniffwell.core.versions import check_version
 from sniffwell.media.service import adopt_uploads
 from sniffwell.products import service
 from sniffwell.products.enums import ProductSource
@@ -29,7 +30,7 @@ def update_staff_product(
 ) -> Product:
     moderator = lock_user(session, moderator_id)
     product = service.lock_product(session, product_id)
-    service.check_product_version(product, fields.version)
+    check_version(product, fields.version)
     before = service.build_product_fields(product)
     adopt_uploads(session, moderator.id, fields.image_urls)
     service.update_product(session, clock, product, fields, ProductSource.STAFF)

@@ -58,14 +58,6 @@ def hash_product_name(brand: str, name: str) -> str:
     return hashlib.sha256(fold_text(f"{brand}\n{name}").encode()).hexdigest()
 
 
-def check_product_version(product: Product, expected_version: int) -> None:
-    if product.version != expected_version:
-        raise ApiError(
-            ErrorCode.EDIT_CONFLICT,
-            f"product_id={product.id} has version={product.version}, not {expected_version}",
-        )
-
-
 def create_product(
     session: Session, clock: Clock, fields: ProductFields, source: ProductSource
 ) -> Product:
