@@ -14,7 +14,7 @@ test('a product edit reaches the Product screen and the audit log', async ({ pag
 
   await page.getByRole('textbox', { name: 'Protein' }).fill('27');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(page.getByText('The product is saved.')).toBeVisible();
+  await expect(page.getByText('Product saved.')).toBeVisible();
 
   await page.goto('/moderator/audit-log');
   await page.getByRole('button', { name: `Edited a product Quillby ${product.name}` }).click();

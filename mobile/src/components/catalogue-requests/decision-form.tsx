@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useEditConflict } from '@/components/moderator/use-edit-conflict';
 import { ProductForm } from '@/components/product-form/product-form';
 import { Divider } from '@/components/ui/divider';
-import { EditConflictNotice } from '@/components/ui/edit-conflict-notice';
 import { TextField } from '@/components/ui/text-field';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { getErrorCode } from '@/lib/api/errors';
@@ -28,15 +28,16 @@ import { RequestOverview } from './request-overview';
 export function DecisionForm({ latestRequest }: { latestRequest: CatalogueRequestDetail }) {
   const { t } = useTranslation('catalogue-requests', { keyPrefix: 'decision' });
   const navigation = useNavigation();
-  // What the moderator has reviewed, which a refetch must not replace.
-  const [request, setRequest] = useState(latestRequest);
   const [isAmending, setIsAmending] = useState(false);
-  const latestValues = buildProductFormValues(latestRequest.proposedValues);
   // `onChange` clears the error that Decline sets on the note without a submission.
-  const form = useProductForm(latestValues, 'onChange');
+  const form = useProductForm(buildProductFormValues(latestRequest.proposedValues), 'onChange');
+  const { editedRecord: request, conflictProps } = useEditConflict(
+    form,
+    { ...latestRequest, version: latestRequest.productVersion },
+    buildReloadedValues,
+  );
   const approveRequest = useApproveCatalogueRequest(request);
   const { allowExit } = useDiscardGuard(form.formState.isDirty);
-  const hasConflict = latestRequest.productVersion !== request.productVersion;
 
   function closeForm(toastText: string): void {
     allowExit();
@@ -44,10 +45,9 @@ export function DecisionForm({ latestRequest }: { latestRequest: CatalogueReques
     showToast(toastText);
   }
 
-  function loadLatestRequest(): void {
+  function buildReloadedValues({ proposedValues }: CatalogueRequestDetail) {
     const { photoUrls, note } = form.getValues();
-    setRequest(latestRequest);
-    form.reset({ ...latestValues, photoUrls, note });
+    return { ...buildProductFormValues(proposedValues), photoUrls, note };
   }
 
   async function submitApproval(values: ProductFormOutput): Promise<void> {
@@ -65,18 +65,14 @@ export function DecisionForm({ latestRequest }: { latestRequest: CatalogueReques
       form={form}
       submitLabel={t('approve')}
       onSubmit={submitApproval}
-      isSubmitDisabled={hasConflict}
-      secondaryAction={
-        hasConflict ? (
-          <EditConflictNotice onLoadLatest={loadLatestRequest} />
-        ) : (
-          <RejectRequestButton
-            requestId={request.id}
-            form={form}
-            onRejected={() => closeForm(t('rejected'))}
-          />
-        )
+      alternativeAction={
+        <RejectRequestButton
+          requestId={request.id}
+          form={form}
+          onRejected={() => closeForm(t('rejected'))}
+        />
       }
+      {...conflictProps}
     >
       <RequestOverview request={request} />
       <Divider />

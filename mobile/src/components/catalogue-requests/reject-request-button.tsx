@@ -36,6 +36,7 @@ export function RejectRequestButton({ requestId, form, onRejected }: RejectReque
 
   return (
     <Button
+      fill
       variant="secondary"
       label={t('reject')}
       isLoading={rejectRequest.isPending}

@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
-import { Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
+import { CardHeading } from '@/components/ui/card-heading';
 import type { CatalogueRequestSummary } from '@/lib/api/generated/types.gen';
-import { formatRelativeTime } from '@/lib/text/format-date';
 
 interface RequestHeadingProps {
   request: CatalogueRequestSummary;
@@ -16,14 +14,9 @@ interface RequestHeadingProps {
 export function RequestHeading({ request, children }: RequestHeadingProps) {
   const { t } = useTranslation('catalogue-requests');
   return (
-    <Row gap="sm">
-      <Row fill wrap gap="xs">
-        <Badge tone="primary" label={t(`types.${request.type}.label`)} />
-        {children}
-      </Row>
-      <Text variant="caption" color="textTertiary">
-        {formatRelativeTime(request.createdAt)}
-      </Text>
-    </Row>
+    <CardHeading timestamp={request.createdAt}>
+      <Badge tone="primary" label={t(`types.${request.type}.label`)} />
+      {children}
+    </CardHeading>
   );
 }

@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EditConflictNotice } from '@/components/ui/edit-conflict-notice';
+import { useEditConflict } from '@/components/moderator/use-edit-conflict';
 import { Form } from '@/components/ui/form';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { DictionaryEntryDetail } from '@/lib/api/generated/types.gen';
@@ -24,20 +23,17 @@ import { EntryFormFields } from './entry-form-fields';
 export function EntryForm({ latestEntry }: { latestEntry?: DictionaryEntryDetail }) {
   const { t } = useTranslation(['dictionary', 'common']);
   const navigation = useNavigation();
-  // Saving sends the version that filled the form, so that a refetch cannot hide a conflict.
-  const [editedEntry, setEditedEntry] = useState(latestEntry);
   const form = useForm({
     resolver: zodResolver(entryFormSchema),
-    defaultValues: buildEntryFormValues(editedEntry),
+    defaultValues: buildEntryFormValues(latestEntry),
   });
+  const { editedRecord: editedEntry, conflictProps } = useEditConflict(
+    form,
+    latestEntry,
+    buildEntryFormValues,
+  );
   const saveEntry = useSaveDictionaryEntry(editedEntry);
   const { allowExit } = useDiscardGuard(form.formState.isDirty);
-  const hasConflict = latestEntry?.version !== editedEntry?.version && !saveEntry.data;
-
-  function loadLatestEntry(): void {
-    setEditedEntry(latestEntry);
-    form.reset(buildEntryFormValues(latestEntry));
-  }
 
   async function submitEntry(fields: EntryFormOutput): Promise<void> {
     const isLessStrict =
@@ -54,8 +50,7 @@ export function EntryForm({ latestEntry }: { latestEntry?: DictionaryEntryDetail
       form={form}
       submitLabel={t('common:actions.save')}
       onSubmit={submitEntry}
-      isSubmitDisabled={hasConflict}
-      secondaryAction={hasConflict && <EditConflictNotice onLoadLatest={loadLatestEntry} />}
+      {...conflictProps}
     >
       <EntryFormFields control={form.control} />
     </Form>

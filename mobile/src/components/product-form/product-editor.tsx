@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoField } from '@/components/media/photo-field';
-import { EditConflictNotice } from '@/components/ui/edit-conflict-notice';
+import { useEditConflict } from '@/components/moderator/use-edit-conflict';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { ProductDetail } from '@/lib/api/generated/types.gen';
 import { showToast } from '@/lib/feedback/toast';
@@ -20,22 +19,22 @@ import { ProductForm } from './product-form';
 
 const MAX_IMAGE_COUNT = 10;
 
+function buildEditorValues(product: ProductDetail | undefined) {
+  return buildProductFormValues(product, product?.imageUrls);
+}
+
 /** `latestProduct` follows each refetch. Without it, the editor creates a product. */
 export function ProductEditor({ latestProduct }: { latestProduct?: ProductDetail }) {
   const { t } = useTranslation(['moderator', 'common']);
   const navigation = useNavigation();
-  // The version that filled the form, which a refetch must not replace.
-  const [product, setProduct] = useState(latestProduct);
-  const latestValues = buildProductFormValues(latestProduct, latestProduct?.imageUrls);
-  const form = useProductForm(latestValues);
+  const form = useProductForm(buildEditorValues(latestProduct));
+  const { editedRecord: product, conflictProps } = useEditConflict(
+    form,
+    latestProduct,
+    buildEditorValues,
+  );
   const saveProduct = useSaveProduct(product);
   const { allowExit } = useDiscardGuard(form.formState.isDirty);
-  const hasConflict = latestProduct?.version !== product?.version && !saveProduct.data;
-
-  function loadLatestProduct(): void {
-    setProduct(latestProduct);
-    form.reset(latestValues);
-  }
 
   async function submitProduct(values: ProductFormOutput): Promise<void> {
     await saveProduct.mutateAsync(values);
@@ -49,8 +48,7 @@ export function ProductEditor({ latestProduct }: { latestProduct?: ProductDetail
       form={form}
       submitLabel={t('common:actions.save')}
       onSubmit={submitProduct}
-      isSubmitDisabled={hasConflict}
-      secondaryAction={hasConflict && <EditConflictNotice onLoadLatest={loadLatestProduct} />}
+      {...conflictProps}
     >
       <PhotoField
         control={form.control}

@@ -1,21 +1,14 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Form } from '@/components/ui/form';
 import { getErrorCode, getErrorFieldNames } from '@/lib/api/errors';
-import type { ProductFormOutput, ProductFormState } from '@/lib/product-form/product-form-schema';
+import type { ProductFormOutput, ProductFormValues } from '@/lib/product-form/product-form-schema';
 
 /** The fields whose rules only the server checks, in form order. */
 const SERVER_VALIDATED_FIELDS = ['barcode', 'brand', 'analysis'] as const;
 
-interface ProductFormProps {
-  form: ProductFormState;
-  submitLabel: string;
-  onSubmit: (values: ProductFormOutput) => Promise<void>;
-  isSubmitDisabled?: boolean;
-  secondaryAction?: ReactNode;
-  children: ReactNode;
-}
+type ProductFormProps = ComponentProps<typeof Form<ProductFormValues, ProductFormOutput>>;
 
 /** A `Form` that shows a specific message for each label rule of the server. */
 export function ProductForm({ onSubmit, ...formProps }: ProductFormProps) {

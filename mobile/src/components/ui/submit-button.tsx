@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { submitForm } from '@/lib/forms/submit-form';
 
 import { Button } from './button';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 
 export interface SubmitButtonProps<Values extends FieldValues, Output> {
@@ -15,6 +16,8 @@ export interface SubmitButtonProps<Values extends FieldValues, Output> {
   onSubmit: (values: Output) => Promise<unknown>;
   isSubmitDisabled?: boolean;
   isDestructive?: boolean;
+  /** A `Button` with `fill` that shares the row, such as "Decline" beside "Approve". */
+  alternativeAction?: ReactNode;
 }
 
 /** Validates and submits a form once per tap, and is disabled while offline. */
@@ -24,6 +27,7 @@ export function SubmitButton<Values extends FieldValues, Output>({
   onSubmit,
   isSubmitDisabled,
   isDestructive,
+  alternativeAction,
 }: SubmitButtonProps<Values, Output>) {
   const { t } = useTranslation('ui');
   const isOnline = useIsOnline();
@@ -42,13 +46,17 @@ export function SubmitButton<Values extends FieldValues, Output>({
           {t('offline.submit')}
         </Text>
       )}
-      <Button
-        label={submitLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        isLoading={isSubmitting}
-        isDisabled={!isOnline || isSubmitDisabled}
-        onPress={() => submitForm(form, onSubmit)}
-      />
+      <Row gap="sm" align="stretch">
+        {alternativeAction}
+        <Button
+          fill
+          label={submitLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isSubmitting}
+          isDisabled={!isOnline || isSubmitDisabled}
+          onPress={() => submitForm(form, onSubmit)}
+        />
+      </Row>
     </Column>
   );
 }

@@ -25,6 +25,16 @@ beforeEach(() => {
   mockApi('POST /catalogue-requests', buildCatalogueRequest());
 });
 
+it('opens from a product without an ingredient list', async () => {
+  mockApi('GET /products/1', buildProductDetail({ category: 'grooming', rawMaterials: [] }));
+  await renderScreen('Product', { params: { productId: '1' }, account });
+
+  await pressButton('Add from the label');
+
+  expect(await screen.findByLabelText('Ingredient list')).toBeOnTheScreen();
+  expect(getCurrentRoute()).toMatchObject({ params: { type: 'ingredient', productId: '1' } });
+});
+
 it('sends a correction with the values that filled the form', async () => {
   await renderCorrection();
 

@@ -14,7 +14,7 @@ it('shows a member neither the list nor the add button', async () => {
   await renderList('member');
 
   expect(screen.queryByRole('searchbox')).toBeNull();
-  expect(screen.queryByRole('button', { name: 'Add a food' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'New food' })).toBeNull();
 });
 
 it('filters the list by a prefix', async () => {

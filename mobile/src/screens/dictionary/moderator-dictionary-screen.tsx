@@ -1,12 +1,11 @@
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ModeratorGate } from '@/components/auth/moderator-gate';
 import { DictionaryEntryRow } from '@/components/dictionary/dictionary-entry-row';
+import { CreateButton } from '@/components/moderator/create-button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { FloatingButton } from '@/components/ui/floating-button';
 import { StackHeader } from '@/components/ui/header';
 import { Column } from '@/components/ui/layout';
 import { QueryList } from '@/components/ui/query-list';
@@ -52,8 +51,7 @@ export function ModeratorDictionaryScreen({ navigation }: ScreenProps<'Moderator
             />
           }
         />
-        <FloatingButton
-          icon={Plus}
+        <CreateButton
           label={t('moderator.add')}
           onPress={() => navigation.navigate('DictionaryEntryForm')}
         />

@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildAccount } from '@/test-support/builders';
 import { REFERENCE_ENTRIES } from '@/test-support/dictionary-builders';
 import { fillField, pressButton } from '@/test-support/form-actions';
 import { getRequests, mockApi } from '@/test-support/mock-api';
 import { buildProductPage, buildProductSummary } from '@/test-support/product-builders';
-import { renderScreen, setOnline } from '@/test-support/render-screen';
+import { getCurrentRoute, renderScreen, setOnline } from '@/test-support/render-screen';
 
 const enterSearchText = (text: string) => fillField('Search products, brands or foods', text);
 
@@ -38,6 +39,19 @@ it('shows the empty state when no product matches', async () => {
   await enterSearchText('zzz');
 
   expect(await screen.findByText('No products for “zzz”')).toBeOnTheScreen();
+});
+
+it('opens a product request for a search without results', async () => {
+  mockApi('GET /products', buildProductPage([]));
+  await renderScreen('Search', { account: buildAccount() });
+
+  await enterSearchText('zzz');
+  await pressButton('Request a product');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'CatalogueRequestForm',
+    params: { type: 'newProduct', query: 'zzz' },
+  });
 });
 
 it('shows dictionary matches without the previous products when offline', async () => {

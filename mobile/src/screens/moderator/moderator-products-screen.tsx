@@ -1,9 +1,8 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { ModeratorGate } from '@/components/auth/moderator-gate';
+import { CreateButton } from '@/components/moderator/create-button';
 import { ProductSearchList } from '@/components/products/product-search-list';
-import { FloatingButton } from '@/components/ui/floating-button';
 import { StackHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
@@ -18,8 +17,7 @@ export function ModeratorProductsScreen({ navigation }: ScreenProps<'ModeratorPr
           suggestionFilters={{ sort: 'newest' }}
           onSelect={({ id }) => navigation.navigate('ProductForm', { productId: id })}
         />
-        <FloatingButton
-          icon={Plus}
+        <CreateButton
           label={t('products.add')}
           onPress={() => navigation.navigate('ProductForm')}
         />
