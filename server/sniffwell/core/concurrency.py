@@ -1,6 +1,7 @@
 """Bounded queues in front of scarce resources, so that overload is refused, not accumulated."""
 
 import asyncio
+import time
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from typing import TypeVar
@@ -10,8 +11,10 @@ from anyio import CapacityLimiter, to_thread
 from sniffwell.core.error_codes import ErrorCode
 from sniffwell.core.errors import ApiError
 
-# The length refuses overload at once. The timeout is long, so that a short burst succeeds.
+# A new caller is refused at once if the queue is this long, or its head has waited this long.
 MAX_QUEUE_LENGTH = 128
+MAX_QUEUE_DELAY_SECONDS = 3
+# A caller that is already in the queue waits longer, so that a short burst succeeds.
 QUEUE_TIMEOUT_SECONDS = 10
 
 ResultT = TypeVar("ResultT")
@@ -30,13 +33,16 @@ class ConcurrencyLimit:
         self._name = name
         self._semaphore = asyncio.Semaphore(max_count)
         self._thread_limiter = CapacityLimiter(max_count)
-        self._queue_length = 0
+        self._enqueue_times: list[float] = []
 
     @asynccontextmanager
     async def acquire_slot(self) -> AsyncIterator[None]:
-        if self._queue_length >= MAX_QUEUE_LENGTH:
+        now = time.monotonic()
+        if len(self._enqueue_times) >= MAX_QUEUE_LENGTH:
             raise OverloadError(f"{self._name} queue reached max_length={MAX_QUEUE_LENGTH}")
-        self._queue_length += 1
+        if self._enqueue_times and now - self._enqueue_times[0] > MAX_QUEUE_DELAY_SECONDS:
+            raise OverloadError(f"{self._name} queue reached max_delay={MAX_QUEUE_DELAY_SECONDS}s")
+        self._enqueue_times.append(now)
         try:
             async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
                 await self._semaphore.acquire()
@@ -45,7 +51,7 @@ class ConcurrencyLimit:
                 f"{self._name} queue exceeded timeout={QUEUE_TIMEOUT_SECONDS}s"
             ) from None
         finally:
-            self._queue_length -= 1
+            self._enqueue_times.remove(now)
         try:
             yield
         finally:

@@ -10,13 +10,9 @@ from tests.support.responses import get_error
 
 
 @pytest.fixture
-def short_queue_timeout(monkeypatch):
-    monkeypatch.setattr("sniffwell.core.concurrency.QUEUE_TIMEOUT_SECONDS", 0.01)
-
-
-@pytest.fixture
-def occupied_database(client, database, monkeypatch, short_queue_timeout):
+def occupied_database(client, database, monkeypatch):
     """A context manager that holds the database's only session slot."""
+    monkeypatch.setattr("sniffwell.core.concurrency.QUEUE_TIMEOUT_SECONDS", 0.01)
     monkeypatch.setattr(database, "session_limit", ConcurrencyLimit("database", max_count=1))
     return client.portal.wrap_async_context_manager(database.session_limit.acquire_slot())
 
@@ -47,6 +43,23 @@ def test_callers_beyond_128_waiting_are_refused():
         return await asyncio.gather(*(use_slot() for _ in range(133)), return_exceptions=True)
 
     assert sum(isinstance(result, OverloadError) for result in asyncio.run(run_callers())) == 4
+
+
+def test_stalled_queue_refuses_new_caller_and_serves_waiting_caller(monkeypatch):
+    monkeypatch.setattr("sniffwell.core.concurrency.MAX_QUEUE_DELAY_SECONDS", 0.01)
+    limit = ConcurrencyLimit("test", max_count=1)
+
+    async def run_callers():
+        async with limit.acquire_slot():
+            waiting_task = asyncio.create_task(limit.run_in_thread(lambda: "served"))
+            # The first sleep lets waiting_task enter the queue.
+            await asyncio.sleep(0)
+            await asyncio.sleep(0.02)
+            with pytest.raises(OverloadError, match="max_delay"):
+                await limit.run_in_thread(lambda: "served")
+        return await waiting_task
+
+    assert asyncio.run(run_callers()) == "served"
 
 
 def test_unresponsive_database_answers_503(client, dependencies):
