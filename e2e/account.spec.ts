@@ -1,4 +1,5 @@
 import { addPhoto, waitUntilCached } from './support/device';
+import { confirmAction } from './support/dialogs';
 import { expect, test } from './support/fixtures';
 import { createPet, generateEmail } from './support/members';
 import { signInWithCode, skipWelcomeSteps } from './support/sign-in';
@@ -66,7 +67,7 @@ test('a second member on the same phone sees nothing of the first', async ({
   await page.goto('/me');
   await waitUntilCached(page, 'Zeppelin');
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByTestId('confirm-dialog').getByRole('button', { name: 'Sign out' }).click();
+  await confirmAction(page, 'Sign out');
 
   await page.getByRole('tab', { name: 'My page' }).click();
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { addPhoto } from './support/device';
+import { confirmAction } from './support/dialogs';
 import { expect, test } from './support/fixtures';
 import { MODERATOR_EMAIL } from './support/members';
 import {
@@ -117,7 +118,7 @@ test('a request arrives in the open queue, and its rejection note reaches the me
   await getRequestCard(page, name).click();
   await page.getByLabel('Note to the member').fill('We couldn’t find this on sale.');
   await page.getByRole('button', { name: 'Decline' }).click();
-  await page.getByTestId('confirm-dialog').getByRole('button', { name: 'Decline' }).click();
+  await confirmAction(page, 'Decline');
   await expect(page.getByText('Declined. We sent your note.')).toBeVisible();
 
   await signIn(member.account.email);

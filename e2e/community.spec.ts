@@ -1,7 +1,8 @@
 import type { PointSummary } from '@/lib/api/generated/types.gen';
 
-import { chooseMenuAction, confirmAction, createPost, sendComment } from './support/community';
+import { createPost, sendComment } from './support/community';
 import { addPhoto, denyPhotoAccess } from './support/device';
+import { chooseMenuAction, confirmAction } from './support/dialogs';
 import { expect, test } from './support/fixtures';
 import { createPet, type Member } from './support/members';
 

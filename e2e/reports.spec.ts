@@ -1,9 +1,5 @@
-import {
-  chooseMenuAction,
-  confirmAction,
-  createPost,
-  reportPostAsNewMembers,
-} from './support/community';
+import { createPost, reportPostAsNewMembers } from './support/community';
+import { chooseMenuAction, confirmAction } from './support/dialogs';
 import { expect, test } from './support/fixtures';
 import { MODERATOR_EMAIL } from './support/members';
 

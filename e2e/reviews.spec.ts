@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { ProductDetail } from '@/lib/api/generated/types.gen';
 
 import { addPhoto, getOfflineBanner, goOffline, waitUntilCached } from './support/device';
+import { confirmAction } from './support/dialogs';
 import { expect, test } from './support/fixtures';
 import { createPet } from './support/members';
 import { PRODUCT_IDS } from './support/products';
@@ -130,7 +131,7 @@ test('deleting a review removes it and its points', async ({ page, signIn }) => 
   await page.getByRole('button', { name: 'Review options' }).click();
   await page.getByRole('button', { name: 'Delete' }).click();
 
-  await page.getByTestId('confirm-dialog').getByRole('button', { name: 'Delete' }).click();
+  await confirmAction(page, 'Delete');
 
   await expect(page.getByText('No reviews yet')).toBeVisible();
   expect(await member.get('/points')).toMatchObject({ balance: 0 });

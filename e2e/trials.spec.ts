@@ -6,6 +6,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { ModeratorTrialEvent } from '@/lib/api/generated/types.gen';
 
+import { confirmAction } from './support/dialogs';
 import { expect, test as baseTest } from './support/fixtures';
 import { createPet, type Member, MODERATOR_EMAIL } from './support/members';
 
@@ -132,7 +133,7 @@ test('a moderator creates, publishes and draws an event', async ({
   await page.getByRole('radio', { name: 'This week' }).click();
   await page.getByRole('button', { name: 'Save draft' }).click();
   await page.getByRole('button', { name: 'Publish' }).click();
-  await page.getByTestId('confirm-dialog').getByRole('button', { name: 'Publish' }).click();
+  await confirmAction(page, 'Publish');
   await expect(page.getByRole('button', { name: 'Draw winners' })).toBeDisabled();
 
   await applyToEvent(applicant, path.basename(page.url()));

@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/capture';
-import { chooseMenuAction, createPost, reportPostAsNewMembers } from '../support/community';
+import { createPost, reportPostAsNewMembers } from '../support/community';
+import { chooseMenuAction } from '../support/dialogs';
 import { expect, test } from '../support/fixtures';
 import { MEMBER_EMAIL, MODERATOR_EMAIL } from '../support/members';
 

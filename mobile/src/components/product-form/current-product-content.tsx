@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { QueryContent } from '@/components/ui/query-content';
 import type { ProductDetail } from '@/lib/api/generated/types.gen';
 import { buildProductQueryOptions } from '@/lib/products/use-product';
-
-import { ProductFormSkeleton } from './product-form-skeleton';
 
 interface CurrentProductContentProps {
   productId: string;
@@ -18,7 +17,7 @@ export function CurrentProductContent({ productId, children }: CurrentProductCon
   return (
     <QueryContent
       query={query.isFetchedAfterMount ? query : { ...query, data: undefined }}
-      skeleton={<ProductFormSkeleton />}
+      skeleton={<FormSkeleton />}
     >
       {children}
     </QueryContent>

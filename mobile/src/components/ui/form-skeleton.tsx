@@ -1,13 +1,25 @@
-import { Column } from '@/components/ui/layout';
-import { Skeleton } from '@/components/ui/skeleton';
-import { MIN_HEIGHT } from '@/constants/spacing';
+import { MIN_HEIGHT, RADIUS } from '@/constants/spacing';
 
-export function FormSkeleton() {
+import { Column, Row } from './layout';
+import { Skeleton } from './skeleton';
+
+const LABEL_WIDTHS = ['25%', '35%', '30%'] as const;
+
+/** The placeholder for an edit form whose values are loading. */
+export function FormSkeleton({ hasAvatar }: { hasAvatar?: boolean }) {
   return (
     <Column gap="xl" padding="lg">
-      <Skeleton height={MIN_HEIGHT.control} />
-      <Skeleton height={MIN_HEIGHT.control} />
-      <Skeleton height={3 * MIN_HEIGHT.control} />
+      {hasAvatar && (
+        <Row justify="center">
+          <Skeleton width={96} height={96} radius={RADIUS.full} />
+        </Row>
+      )}
+      {LABEL_WIDTHS.map((labelWidth) => (
+        <Column key={labelWidth} gap="sm">
+          <Skeleton width={labelWidth} />
+          <Skeleton height={MIN_HEIGHT.control} />
+        </Column>
+      ))}
     </Column>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProfileForm } from '@/components/account/profile-form';
 import { MemberGate } from '@/components/auth/member-gate';
-import { AvatarFormSkeleton } from '@/components/media/avatar-form-skeleton';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { StackHeader } from '@/components/ui/header';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
@@ -22,7 +22,7 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>) {
   return (
     <Screen header={<StackHeader leading="close" title={t('profile.title')} />}>
       <MemberGate>
-        <QueryContent query={accountQuery} skeleton={<AvatarFormSkeleton />}>
+        <QueryContent query={accountQuery} skeleton={<FormSkeleton hasAvatar />}>
           {(account) => (
             <ProfileForm
               account={account}

@@ -2,13 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberGate } from '@/components/auth/member-gate';
 import { PostForm } from '@/components/community/post-form';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { StackHeader } from '@/components/ui/header';
-import { Column } from '@/components/ui/layout';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
-import { Skeleton } from '@/components/ui/skeleton';
 import type { ScreenProps } from '@/constants/routes';
-import { MIN_HEIGHT } from '@/constants/spacing';
 import { usePost } from '@/lib/community/use-posts';
 
 export function PostFormScreen({ route, navigation }: ScreenProps<'PostForm'>) {
@@ -32,15 +30,8 @@ export function PostFormScreen({ route, navigation }: ScreenProps<'PostForm'>) {
 }
 
 function PostEditor({ postId, onSaved }: { postId: string; onSaved: () => void }) {
-  const skeleton = (
-    <Column padding="lg" gap="xl">
-      <Skeleton width="60%" height={MIN_HEIGHT.chip} />
-      <Skeleton height={MIN_HEIGHT.control} />
-      <Skeleton height={180} />
-    </Column>
-  );
   return (
-    <QueryContent query={usePost(postId)} skeleton={skeleton}>
+    <QueryContent query={usePost(postId)} skeleton={<FormSkeleton />}>
       {(post) => <PostForm post={post} onSaved={onSaved} />}
     </QueryContent>
   );

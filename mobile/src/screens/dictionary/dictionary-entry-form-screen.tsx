@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ModeratorGate } from '@/components/auth/moderator-gate';
 import { EntryForm } from '@/components/dictionary/entry-form';
-import { EntrySkeleton } from '@/components/dictionary/entry-skeleton';
 import { MissingEntryState } from '@/components/dictionary/missing-entry-state';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { StackHeader } from '@/components/ui/header';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
@@ -22,7 +22,7 @@ export function DictionaryEntryFormScreen({ route }: ScreenProps<'DictionaryEntr
     >
       <ModeratorGate>
         {entryId ? (
-          <QueryContent query={entryQuery} skeleton={<EntrySkeleton />}>
+          <QueryContent query={entryQuery} skeleton={<FormSkeleton />}>
             {(entry) =>
               entry ? <EntryForm key={entry.id} latestEntry={entry} /> : <MissingEntryState />
             }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ModeratorGate } from '@/components/auth/moderator-gate';
 import { DecisionForm } from '@/components/catalogue-requests/decision-form';
-import { ProductFormSkeleton } from '@/components/product-form/product-form-skeleton';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { StackHeader } from '@/components/ui/header';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
@@ -28,7 +28,7 @@ function RequestDecision({ requestId }: { requestId: string }) {
   const { t } = useTranslation('catalogue-requests', { keyPrefix: 'decision' });
   const navigation = useNavigation();
   return (
-    <QueryContent query={useCatalogueRequest(requestId)} skeleton={<ProductFormSkeleton />}>
+    <QueryContent query={useCatalogueRequest(requestId)} skeleton={<FormSkeleton />}>
       {(request) =>
         request.status === 'pending' ? (
           <DecisionForm key={request.id} latestRequest={request} />

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MemberGate } from '@/components/auth/member-gate';
-import { AvatarFormSkeleton } from '@/components/media/avatar-form-skeleton';
 import { PetForm } from '@/components/pets/pet-form';
 import { EmptyState } from '@/components/ui/empty-state';
+import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { StackHeader } from '@/components/ui/header';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
@@ -26,7 +26,7 @@ export function PetFormScreen({ route, navigation }: ScreenProps<'PetForm'>) {
     >
       {petId ? (
         <MemberGate>
-          <QueryContent query={petsQuery} skeleton={<AvatarFormSkeleton />}>
+          <QueryContent query={petsQuery} skeleton={<FormSkeleton hasAvatar />}>
             {(pets) => (
               <PetEditor pet={pets.find(({ id }) => id === petId)} onSaved={navigation.goBack} />
             )}
