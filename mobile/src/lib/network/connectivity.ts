@@ -1,21 +1,32 @@
 import NetInfo from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 
 /** Makes `onlineManager` report whether the API answers, not only whether a network exists. */
 export function monitorConnectivity(apiUrl: string): void {
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityMethod: 'HEAD',
-    reachabilityTest: (response) => Promise.resolve(response.ok),
-    useNativeReachability: false,
+  onlineManager.setEventListener((setOnline) => {
+    NetInfo.configure({
+      reachabilityUrl: `${apiUrl}/health`,
+      reachabilityMethod: 'HEAD',
+      reachabilityTest: async (response) => {
+        setOnline(response.ok);
+        return response.ok;
+      },
+      useNativeReachability: false,
+    });
+    // On Android, `isInternetReachable` can be the system's value instead of the probe's, even
+    // without `useNativeReachability`. Only a probe's response may therefore set the app online.
+    const unsubscribeFromNetwork = NetInfo.addEventListener((state) => {
+      if (state.isConnected === false || state.isInternetReachable === false) setOnline(false);
+    });
+    // iOS sends no network events to an app in the background.
+    const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+      if (isFocused) recheckConnectivity();
+    });
+    return () => {
+      unsubscribeFromNetwork();
+      unsubscribeFromFocus();
+    };
   });
-  onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-      if (isConnected === false) setOnline(false);
-      // null means that a probe is in progress, so the previous state stands.
-      else if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable);
-    }),
-  );
 }
 
 export function recheckConnectivity(): void {
