@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, Fragment, type ReactElement } from 'react';
 
 import type { RootStackParamList, ScreenProps } from '@/constants/routes';
 
@@ -17,5 +17,21 @@ export function defineScreen<Name extends keyof RootStackParamList>(
   component: ComponentType<ScreenProps<Name>>,
   path: string,
 ): ScreenDefinition {
-  return { name, path, element: <Stack.Screen key={name} name={name} component={component} /> };
+  const element = (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component}
+      // A link to the open screen only replaces its params. The key resets the screen's state.
+      layout={({ route, children }) => (
+        <Fragment key={formatPath(path, route.params)}>{children}</Fragment>
+      )}
+    />
+  );
+  return { name, path, element };
+}
+
+function formatPath(path: string, params: object = {}): string {
+  const valuesByName = new Map(Object.entries(params));
+  return path.replace(/:(\w+)/g, (_, parameterName) => valuesByName.get(parameterName));
 }
