@@ -31,6 +31,7 @@ export function adaptToBrowser(dependencies: Dependencies): Dependencies {
       localStorage.removeItem(STORAGE_KEYS.isPhotoAccessDenied);
       showToast('Photo access is on again.');
     },
+    setNativeColorScheme: () => undefined,
     watchUnhandledErrors: (listener) => {
       window.addEventListener('error', ({ error }) => listener(error, 'uncaughtError'));
       window.addEventListener('unhandledrejection', ({ reason }) =>

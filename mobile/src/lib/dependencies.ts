@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { ErrorSource, SignInResult } from '@/lib/api/generated/types.gen';
 
@@ -51,6 +52,8 @@ export interface Dependencies {
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
   openSystemSettings: () => Promise<void>;
+  /** Sets the color scheme of the system's own views, such as scroll bars and text menus. */
+  setNativeColorScheme: (colorScheme: ColorSchemeName) => void;
   watchUnhandledErrors: (listener: UnhandledErrorListener) => void;
   /** A modal picker that is open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;

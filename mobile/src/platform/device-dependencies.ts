@@ -1,4 +1,5 @@
 import { openSettings } from 'expo-linking';
+import { Appearance } from 'react-native';
 
 import type { Dependencies } from '@/lib/dependencies';
 
@@ -14,6 +15,7 @@ export const deviceDependencies: Omit<Dependencies, 'apiUrl'> = {
   photoPicker,
   photoStorage,
   openSystemSettings: openSettings,
+  setNativeColorScheme: Appearance.setColorScheme,
   watchUnhandledErrors,
   DatePicker,
   AdSlot,

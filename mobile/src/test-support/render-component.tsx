@@ -4,6 +4,7 @@ import { render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
+import { SheetHost } from '@/components/ui/sheet-host';
 import { i18n } from '@/lib/i18n/i18n';
 import { queryClient } from '@/lib/query/query-client';
 
@@ -11,7 +12,9 @@ function Providers({ children }: { children: ReactNode }) {
   return (
     <QueryClientProvider client={queryClient}>
       <I18nextProvider i18n={i18n}>
-        <NavigationContainer>{children}</NavigationContainer>
+        <NavigationContainer>
+          <SheetHost>{children}</SheetHost>
+        </NavigationContainer>
       </I18nextProvider>
     </QueryClientProvider>
   );

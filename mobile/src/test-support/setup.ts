@@ -1,6 +1,8 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 
 import { client } from '@/lib/api/generated/client.gen';
 import { endSession } from '@/lib/auth/session';
@@ -33,3 +35,7 @@ beforeEach(async () => {
   resetMockApi();
   jest.clearAllMocks();
 });
+
+// The automatic cleanup first yields to the event loop, where libraries' timers set
+// state outside `act`.
+afterEach(cleanupAsync);

@@ -35,6 +35,7 @@ export const testDependencies = {
     buildUploadBody: async () => new FormData(),
   },
   openSystemSettings: jest.fn(async () => undefined),
+  setNativeColorScheme: jest.fn(),
   watchUnhandledErrors: jest.fn(),
   DatePicker,
   AdSlot,

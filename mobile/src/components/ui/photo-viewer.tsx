@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,6 +36,7 @@ export function PhotoViewer({ urls, initialIndex, onClose }: PhotoViewerProps) {
       navigationBarTranslucent
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <GestureHandlerRootView style={styles.viewer}>
         <Gallery
           data={urls}

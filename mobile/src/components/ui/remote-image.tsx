@@ -52,7 +52,6 @@ export function RemoteImage({
           placeholder={uri === thumbnailUri ? undefined : { uri: thumbnailUri }}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
-
           cachePolicy="memory-disk"
           recyclingKey={url}
           transition={FADE_DURATION_MS}

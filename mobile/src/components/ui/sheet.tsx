@@ -17,6 +17,7 @@ import { createStyles } from '@/hooks/create-styles';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { registerOpenSheet } from './sheet-host';
 import { Text } from './text';
 
 const ANIMATION_CONFIG = { duration: 240 };
@@ -55,6 +56,8 @@ export function Sheet({ isVisible, onClose, title, children, isTall = false }: S
     if (isOpen) modalRef.current?.present();
     else modalRef.current?.dismiss();
   }, [isOpen]);
+
+  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
 
   useEffect(() => {
     if (!isOpen) return;
@@ -131,6 +134,8 @@ function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
       {...backdropProps}
+      // Screen readers use the Close button.
+      accessible={false}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}

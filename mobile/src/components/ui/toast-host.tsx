@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -24,14 +25,19 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
+    // The library's `avoidKeyboard` has no effect on Android.
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
+    >
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
         bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
+        avoidKeyboard={false}
         swipeable={false}
       />
-    </View>
+    </KeyboardStickyView>
   );
 }
 

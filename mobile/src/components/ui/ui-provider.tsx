@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -13,8 +12,11 @@ import { COLORS } from '@/constants/colors';
 import { FONT_FAMILY } from '@/constants/typography';
 import { usePreferredColorScheme } from '@/hooks/use-preferred-color-scheme';
 import { ColorSchemeContext } from '@/hooks/use-theme';
+import { getDependencies } from '@/lib/dependencies';
+import { useThemeStore } from '@/lib/theme/theme-store';
 
 import { ConfirmDialog } from './confirm-dialog';
+import { SheetHost } from './sheet-host';
 import { ToastHost } from './toast-host';
 
 const FONT_SOURCES = {
@@ -28,6 +30,7 @@ void SplashScreen.preventAutoHideAsync();
 /** Provides the theme, fonts, keyboard events, and the hosts of sheets, dialogs and toasts. */
 export function UiProvider({ children }: { children: ReactNode }) {
   const colorScheme = usePreferredColorScheme();
+  const themePreference = useThemeStore((state) => state.themePreference);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   // After a font error the app starts with the system font.
   const isReady = areFontsLoaded || fontError !== null;
@@ -40,12 +43,17 @@ export function UiProvider({ children }: { children: ReactNode }) {
     void SystemUI.setBackgroundColorAsync(COLORS[colorScheme].background);
   }, [colorScheme]);
 
+  useEffect(() => {
+    const { setNativeColorScheme } = getDependencies();
+    setNativeColorScheme(themePreference === 'system' ? 'unspecified' : themePreference);
+  }, [themePreference]);
+
   if (!isReady) return null;
   return (
     <ColorSchemeContext value={colorScheme}>
       <KeyboardProvider>
         <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetHost>{children}</SheetHost>
         <ConfirmDialog />
         <ToastHost />
       </KeyboardProvider>
