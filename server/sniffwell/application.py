@@ -1,7 +1,8 @@
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 from fastapi import FastAPI
+from sqlalchemy.exc import DBAPIError
 
 from sniffwell.core.body_limit import BodyLimitMiddleware
 from sniffwell.core.dependencies import Dependencies
@@ -12,6 +13,7 @@ from sniffwell.idempotency.dependencies import RepeatedRequestError, replay_resp
 from sniffwell.live_updates.broadcaster import Broadcaster
 from sniffwell.live_updates.router import webhooks
 from sniffwell.media.router import MAX_UPLOAD_BODY_BYTES
+from sniffwell.products.jobs import refresh_search_index
 from sniffwell.routers import ROUTERS
 from sniffwell.scheduler import JOB_INTERVALS, JobIntervals, create_scheduler
 
@@ -29,7 +31,7 @@ def define_api() -> FastAPI:
     app = FastAPI(
         title="Sniffwell API",
         version="1.0.0",
-        lifespan=_run_scheduler,
+        lifespan=_manage_lifespan,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         webhooks=webhooks,
@@ -47,7 +49,10 @@ def define_api() -> FastAPI:
 
 
 @asynccontextmanager
-async def _run_scheduler(app: FastAPI) -> AsyncIterator[None]:
+async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # The server also starts while the database is unreachable; the job then builds the index.
+    with suppress(DBAPIError):
+        refresh_search_index(app.state.dependencies)
     app.state.scheduler.start()
     yield
     app.state.scheduler.shutdown()

@@ -13,6 +13,7 @@ from sniffwell.error_reports.jobs import delete_expired_error_reports
 from sniffwell.idempotency.jobs import delete_expired_idempotency_records
 from sniffwell.live_updates.jobs import delete_expired_live_updates
 from sniffwell.media.jobs import delete_expired_uploads
+from sniffwell.products.jobs import refresh_search_index
 from sniffwell.trials.jobs import (
     delete_expired_delivery_addresses,
     draw_due_trial_events,
@@ -32,6 +33,7 @@ JOB_INTERVALS: JobIntervals = {
     delete_expired_rate_limit_counters: timedelta(hours=1),
     delete_expired_uploads: timedelta(minutes=1),
     draw_due_trial_events: timedelta(seconds=10),
+    refresh_search_index: timedelta(seconds=10),
     send_trial_notifications: timedelta(seconds=10),
     send_trial_winner_emails: timedelta(minutes=1),
 }

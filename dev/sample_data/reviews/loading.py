@@ -85,7 +85,7 @@ def _store_reviews(context: SampleContext, product: Product, reviews: list[Revie
             clock = context.create_past_clock(now - review.created_at)
             subject = PointSubject(PointReason.REVIEW, review.id, product.name)
             award_points(session, clock, review.author, subject)
-    add_to_aggregates(session, product, reviews)
+    add_to_aggregates(session, reviews)
 
 
 def _build_reviews(

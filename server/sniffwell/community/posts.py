@@ -8,7 +8,7 @@ from sniffwell.community.schemas import (
     PostLikeState,
     PostSummary,
 )
-from sniffwell.community.search import index_post, unindex_post
+from sniffwell.community.search import index_post, unindex_posts
 from sniffwell.community.visibility import check_authorship, check_not_hidden
 from sniffwell.core.clock import Clock
 from sniffwell.core.database import lock_row
@@ -49,7 +49,7 @@ def delete_post(session: Session, clock: Clock, author_id: int, post_id: int) ->
     post = lock_row(session, Post, post_id)
     check_authorship(post, author_id)
     reverse_points(session, clock, author, PointReason.POST, post.id)
-    unindex_post(session, post)
+    unindex_posts(session, [post])
     replace_attachments(session, author_id, post.photo_urls, [])
     publish_live_update(session, clock, LiveUpdateType.POST, post.id)
     session.delete(post)

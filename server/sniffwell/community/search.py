@@ -1,11 +1,13 @@
 """Post search: every word of the query must start a word of the title or body."""
 
 import re
+from collections.abc import Iterable
 
-from sqlalchemy import ColumnElement, Select, and_, delete, false, insert, select
+from sqlalchemy import ColumnElement, Select, and_, false, select
 from sqlalchemy.orm import Session
 
 from sniffwell.community.models import MAX_TERM_LENGTH, Post, PostTerm
+from sniffwell.core.bulk_writes import build_key_condition, delete_rows, insert_rows
 from sniffwell.core.text import fold_text
 
 # This many terms of MAX_TERM_LENGTH four-byte characters fit in a TEXT column.
@@ -20,18 +22,15 @@ _WORD_PATTERN = re.compile(r"[^\W_]+")
 
 
 def index_post(session: Session, post: Post) -> None:
-    unindex_post(session, post)
+    unindex_posts(session, [post])
     terms = extract_terms(f"{post.title} {post.body}")[:MAX_TERMS_PER_POST]
     post.search_text = "".join(f" {term}" for term in terms)
-    if terms:
-        session.execute(insert(PostTerm), [{"term": term, "post_id": post.id} for term in terms])
+    insert_rows(session, PostTerm, [{"term": term, "post_id": post.id} for term in terms])
 
 
-def unindex_post(session: Session, post: Post) -> None:
-    if terms := post.search_text.split():
-        session.execute(
-            delete(PostTerm).where(PostTerm.term.in_(terms), PostTerm.post_id == post.id)
-        )
+def unindex_posts(session: Session, posts: Iterable[Post]) -> None:
+    if keys := [(post.id, term) for post in posts for term in post.search_text.split()]:
+        delete_rows(session, PostTerm, build_key_condition(PostTerm.post_id, PostTerm.term, keys))
 
 
 def build_search_condition(session: Session, query: str) -> ColumnElement[bool]:

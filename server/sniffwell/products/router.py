@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from sniffwell.auth.dependencies import CurrentModerator, CurrentUser
-from sniffwell.core.dependencies import AppClock, RequestSession
+from sniffwell.core.dependencies import AppClock, AppDependencies, RequestSession
 from sniffwell.core.pagination import CursorPage, CursorParameter
 from sniffwell.core.schemas import Id
 from sniffwell.idempotency.dependencies import ResponseRecorder
@@ -27,10 +27,13 @@ router = APIRouter(tags=["products"])
 
 
 @router.get("/products")
-def list_products(
-    search: Annotated[ProductSearch, Query()], session: RequestSession
+async def list_products(
+    search: Annotated[ProductSearch, Query()], dependencies: AppDependencies
 ) -> ProductPage:
-    return search_products(session, search)
+    # A plain route switches threads three times, which costs more than the search itself.
+    return await dependencies.database.run_transaction(
+        lambda session: search_products(session, search)
+    )
 
 
 @router.get("/products/{id}")

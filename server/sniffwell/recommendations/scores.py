@@ -1,13 +1,14 @@
 """Keeps a score per product and segment, so that a ranking is one index range."""
 
 import math
-from collections import defaultdict
+from collections import Counter
 from collections.abc import Iterable
 from typing import NamedTuple
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from sniffwell.core.bulk_writes import build_key_condition, delete_rows, insert_rows
 from sniffwell.core.species import AgeGroup, Species
 from sniffwell.recommendations.models import SegmentScore
 
@@ -17,6 +18,7 @@ MIN_AVG_RATING = 3
 
 
 class PetRating(NamedTuple):
+    product_id: int
     species: Species
     breed_id: int
     age_group: AgeGroup
@@ -38,25 +40,33 @@ def calculate_score(review_count: int, rating_sum: int) -> float | None:
 
 
 def update_segment_scores(
-    session: Session, product_id: int, pet_ratings: Iterable[PetRating], increment: int
+    session: Session, removed: Iterable[PetRating], added: Iterable[PetRating]
 ) -> None:
-    """Add (increment=1) or subtract (increment=-1) ratings. The caller has locked the product."""
-    ratings_by_key = defaultdict(list)
-    for species, breed_id, age_group, rating in pet_ratings:
-        ratings_by_key[build_breed_key(breed_id)].append(rating)
-        ratings_by_key[build_age_group_key(species, age_group)].append(rating)
-    statement = select(SegmentScore).where(
-        SegmentScore.product_id == product_id, SegmentScore.segment_key.in_(ratings_by_key)
-    )
-    rows_by_key = {row.segment_key: row for row in session.scalars(statement)}
-    for key, ratings in ratings_by_key.items():
-        row = rows_by_key.get(key) or SegmentScore(
-            product_id=product_id, segment_key=key, review_count=0, rating_sum=0
-        )
-        row.review_count += increment * len(ratings)
-        row.rating_sum += increment * sum(ratings)
-        row.score = calculate_score(row.review_count, row.rating_sum)
-        if row.review_count:
-            session.add(row)
-        else:
-            session.delete(row)
+    """The caller has locked the products."""
+    review_counts: Counter[tuple[int, str]] = Counter()
+    rating_sums: Counter[tuple[int, str]] = Counter()
+    for increment, pet_ratings in [(-1, removed), (1, added)]:
+        for product_id, species, breed_id, age_group, rating in pet_ratings:
+            for segment_key in [build_breed_key(breed_id), build_age_group_key(species, age_group)]:
+                review_counts[product_id, segment_key] += increment
+                rating_sums[product_id, segment_key] += increment * rating
+
+    key_columns = SegmentScore.product_id, SegmentScore.segment_key
+    is_changed = build_key_condition(*key_columns, review_counts)
+    statement = select(*key_columns, SegmentScore.review_count, SegmentScore.rating_sum)
+    for row in session.execute(statement.where(is_changed)):
+        review_counts[row.product_id, row.segment_key] += row.review_count
+        rating_sums[row.product_id, row.segment_key] += row.rating_sum
+    rows = [
+        {
+            "product_id": product_id,
+            "segment_key": segment_key,
+            "review_count": review_count,
+            "rating_sum": rating_sums[product_id, segment_key],
+            "score": calculate_score(review_count, rating_sums[product_id, segment_key]),
+        }
+        for (product_id, segment_key), review_count in review_counts.items()
+        if review_count
+    ]
+    delete_rows(session, SegmentScore, is_changed)
+    insert_rows(session, SegmentScore, rows)

@@ -1,6 +1,6 @@
 """The reviews of an account that is being deleted. Other steps void its points and uploads."""
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from sniffwell.products.service import lock_products
@@ -13,9 +13,9 @@ def clear_review_photos(session: Session, author_id: int) -> None:
 
 
 def delete_reviews(session: Session, author_id: int) -> None:
-    reviews = session.scalars(select(Review).where(Review.author_id == author_id)).all()
+    is_own_review = Review.author_id == author_id
+    reviews = session.scalars(select(Review).where(is_own_review)).all()
     products = lock_products(session, [review.product_id for review in reviews])
-    for review in reviews:
-        if not review.is_hidden:
-            remove_from_aggregates(session, products[review.product_id], review)
-        session.delete(review)
+    if products:
+        remove_from_aggregates(session, [review for review in reviews if not review.is_hidden])
+        session.execute(delete(Review).where(is_own_review))

@@ -1,6 +1,6 @@
 """Keeps ratings, keywords and segment scores equal to a recount of a product's visible reviews.
 
-Callers hold the product's lock.
+Callers hold the lock of each review's product.
 """
 
 from collections import Counter
@@ -8,33 +8,38 @@ from collections.abc import Sequence
 
 from sqlalchemy.orm import Session
 
-from sniffwell.products.models import Product
 from sniffwell.products.service import store_review_summary
-from sniffwell.recommendations.scores import PetRating, update_segment_scores
-from sniffwell.reviews.keywords import add_keywords, list_top_keywords, remove_keywords
+from sniffwell.recommendations.scores import update_segment_scores
+from sniffwell.reviews.contributions import Contribution, read_contribution
+from sniffwell.reviews.keywords import list_top_keywords, update_keywords
 from sniffwell.reviews.models import Review
 
 
-def add_to_aggregates(session: Session, product: Product, reviews: Sequence[Review]) -> None:
-    add_keywords(session, product.id, reviews)
-    _update_ratings(session, product, reviews, increment=1)
+def add_to_aggregates(session: Session, reviews: Sequence[Review]) -> None:
+    update_aggregates(session, removed=[], added=list(map(read_contribution, reviews)))
 
 
-def remove_from_aggregates(session: Session, product: Product, review: Review) -> None:
-    remove_keywords(session, review)
-    _update_ratings(session, product, [review], increment=-1)
+def remove_from_aggregates(session: Session, reviews: Sequence[Review]) -> None:
+    update_aggregates(session, removed=list(map(read_contribution, reviews)), added=[])
 
 
-def _update_ratings(
-    session: Session, product: Product, reviews: Sequence[Review], increment: int
+def update_aggregates(
+    session: Session, *, removed: Sequence[Contribution], added: Sequence[Contribution]
 ) -> None:
-    pet_ratings = [
-        PetRating(review.species, review.breed_id, review.age_group, review.rating)
-        for review in reviews
-    ]
-    update_segment_scores(session, product.id, pet_ratings, increment)
-    counts_by_rating = Counter(dict(enumerate(product.rating_counts, start=1)))
-    for review in reviews:
-        counts_by_rating[review.rating] += increment
-    keywords = list_top_keywords(session, product, counts_by_rating.total())
-    store_review_summary(session, product, counts_by_rating, keywords)
+    update_keywords(session, removed, added)
+    update_segment_scores(
+        session, [item.pet_rating for item in removed], [item.pet_rating for item in added]
+    )
+    counts_by_product = {
+        item.product: Counter(dict(enumerate(item.product.rating_counts, start=1)))
+        for item in (*removed, *added)
+    }
+    for item in removed:
+        counts_by_product[item.product][item.pet_rating.rating] -= 1
+    for item in added:
+        counts_by_product[item.product][item.pet_rating.rating] += 1
+    # One flush for all products costs much less than one before each keyword query.
+    with session.no_autoflush:
+        for product, counts_by_rating in counts_by_product.items():
+            keywords = list_top_keywords(session, product, counts_by_rating.total())
+            store_review_summary(session, product, counts_by_rating, keywords)

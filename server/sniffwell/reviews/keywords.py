@@ -1,37 +1,39 @@
 """Keeps keyword counts incrementally, so that a write never reads the product's other reviews."""
 
 from collections import Counter, defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from sniffwell.core.bulk_writes import build_key_condition, delete_rows, insert_rows
 from sniffwell.products.models import Product
 from sniffwell.products.schemas import ProductKeyword
+from sniffwell.reviews.contributions import Contribution
 from sniffwell.reviews.keyword_extraction import extract_keywords, extract_stems
-from sniffwell.reviews.models import KeywordCount, Review, ReviewKeyword
+from sniffwell.reviews.models import KeywordCount, ReviewKeyword
 
 MAX_KEYWORD_COUNT = 8
 MIN_REVIEWS_PER_KEYWORD = 2
 MIN_REVIEWS_PER_PRODUCT = 3
 
-
-def add_keywords(session: Session, product_id: int, reviews: Sequence[Review]) -> None:
-    keywords = [
-        ReviewKeyword(review_id=review.id, stem=stem, word=word)
-        for review in reviews
-        for stem, word in extract_keywords(review.body).items()
-    ]
-    session.add_all(keywords)
-    _update_keyword_counts(session, product_id, keywords, increment=1)
+# By product id and stem.
+_KeywordChanges = defaultdict[tuple[int, str], Counter[str]]
 
 
-def remove_keywords(session: Session, review: Review) -> None:
-    """Subtract the stored keywords, which stays exact when the extraction rules change."""
-    is_of_review = ReviewKeyword.review_id == review.id
-    keywords = session.scalars(select(ReviewKeyword).where(is_of_review)).all()
-    _update_keyword_counts(session, review.product_id, keywords, increment=-1)
-    session.execute(delete(ReviewKeyword).where(is_of_review))
+def update_keywords(
+    session: Session, removed: Sequence[Contribution], added: Sequence[Contribution]
+) -> None:
+    changes_by_key: _KeywordChanges = defaultdict(Counter)
+    for product_id, stem, word in _delete_review_keywords(session, removed):
+        changes_by_key[product_id, stem][word] -= 1
+    rows = []
+    for contribution in added:
+        for stem, word in extract_keywords(contribution.body).items():
+            changes_by_key[contribution.product.id, stem][word] += 1
+            rows.append({"review_id": contribution.review_id, "stem": stem, "word": word})
+    insert_rows(session, ReviewKeyword, rows)
+    _update_keyword_counts(session, changes_by_key)
 
 
 def list_top_keywords(
@@ -40,7 +42,7 @@ def list_top_keywords(
     if review_count < MIN_REVIEWS_PER_PRODUCT:
         return []
     statement = (
-        select(KeywordCount)
+        select(KeywordCount.counts_by_word, KeywordCount.review_count)
         .where(
             KeywordCount.product_id == product.id,
             KeywordCount.review_count >= MIN_REVIEWS_PER_KEYWORD,
@@ -51,33 +53,50 @@ def list_top_keywords(
         .limit(MAX_KEYWORD_COUNT)
     )
     keywords = [
-        ProductKeyword(word=_get_most_common_word(row), count=row.review_count)
-        for row in session.scalars(statement)
+        ProductKeyword(word=_get_most_common_word(counts_by_word), count=count)
+        for counts_by_word, count in session.execute(statement)
     ]
     return sorted(keywords, key=lambda keyword: (-keyword.count, keyword.word))
 
 
-def _get_most_common_word(row: KeywordCount) -> str:
-    return min(row.counts_by_word, key=lambda word: (-row.counts_by_word[word], word))
+def _get_most_common_word(counts_by_word: dict[str, int]) -> str:
+    return min(counts_by_word, key=lambda word: (-counts_by_word[word], word))
 
 
-def _update_keyword_counts(
-    session: Session, product_id: int, keywords: Iterable[ReviewKeyword], increment: int
-) -> None:
-    changes_by_stem: defaultdict[str, Counter[str]] = defaultdict(Counter)
-    for keyword in keywords:
-        changes_by_stem[keyword.stem][keyword.word] += increment
-    statement = select(KeywordCount).where(
-        KeywordCount.product_id == product_id, KeywordCount.stem.in_(changes_by_stem)
-    )
-    rows_by_stem = {row.stem: row for row in session.scalars(statement)}
-    for stem, changes in changes_by_stem.items():
-        row = rows_by_stem.get(stem) or KeywordCount(product_id=product_id, stem=stem)
-        # Adding counters drops the words whose count reaches 0.
-        counts_by_word = Counter(row.counts_by_word) + changes
-        if counts_by_word:
-            row.counts_by_word = dict(counts_by_word)
-            row.review_count = counts_by_word.total()
-            session.add(row)
-        else:
-            session.delete(row)
+def _delete_review_keywords(
+    session: Session, contributions: Sequence[Contribution]
+) -> list[tuple[int, str, str]]:
+    """Return the stored (product_id, stem, word), which stay exact if extraction rules change."""
+    if not contributions:
+        return []
+    product_ids = {item.review_id: item.product.id for item in contributions}
+    is_removed = ReviewKeyword.review_id.in_(product_ids)
+    statement = select(ReviewKeyword.review_id, ReviewKeyword.stem, ReviewKeyword.word)
+    rows = session.execute(statement.where(is_removed)).all()
+    delete_rows(session, ReviewKeyword, is_removed)
+    return [(product_ids[review_id], stem, word) for review_id, stem, word in rows]
+
+
+def _update_keyword_counts(session: Session, changes_by_key: _KeywordChanges) -> None:
+    key_columns = KeywordCount.product_id, KeywordCount.stem
+    is_changed = build_key_condition(*key_columns, changes_by_key)
+    statement = select(*key_columns, KeywordCount.counts_by_word).where(is_changed)
+    stored_counts = {
+        (product_id, stem): counts for product_id, stem, counts in session.execute(statement)
+    }
+    # Adding counters drops the words whose count reaches 0.
+    counts_by_key = {
+        key: Counter(stored_counts.get(key)) + changes for key, changes in changes_by_key.items()
+    }
+    rows = [
+        {
+            "product_id": product_id,
+            "stem": stem,
+            "review_count": counts_by_word.total(),
+            "counts_by_word": counts_by_word,
+        }
+        for (product_id, stem), counts_by_word in counts_by_key.items()
+        if counts_by_word
+    ]
+    delete_rows(session, KeywordCount, is_changed)
+    insert_rows(session, KeywordCount, rows)

@@ -18,7 +18,7 @@ def hide_review(
 ) -> None:
     product = lock_product(session, review.product_id)
     if not review.is_hidden:
-        remove_from_aggregates(session, product, review)
+        remove_from_aggregates(session, [review])
         reverse_points(session, clock, author, PointReason.REVIEW, review.id)
     if reason is HiddenReason.VIOLATION:
         reopen_trial_application(session, author.id, product.id)
@@ -28,11 +28,11 @@ def hide_review(
 
 def restore_review(session: Session, clock: Clock, author: User, review: Review) -> None:
     """Show the review again. If its author deleted it meanwhile, allow a new one instead."""
-    product = lock_product(session, review.product_id)
+    lock_product(session, review.product_id)
     if review.deleted:
         session.delete(review)
     elif review.is_hidden:
         review.status = ContentStatus.VISIBLE
         review.hidden_reason = None
-        add_to_aggregates(session, product, [review])
+        add_to_aggregates(session, [review])
         restore_points(session, clock, author, PointReason.REVIEW, review.id)

@@ -15,7 +15,12 @@ from sniffwell.points.models import PointReason
 from sniffwell.points.schemas import PointAward
 from sniffwell.products.models import Product
 from sniffwell.products.service import get_product, lock_product
-from sniffwell.reviews.aggregates import add_to_aggregates, remove_from_aggregates
+from sniffwell.reviews.aggregates import (
+    add_to_aggregates,
+    remove_from_aggregates,
+    update_aggregates,
+)
+from sniffwell.reviews.contributions import read_contribution
 from sniffwell.reviews.models import Review
 from sniffwell.reviews.promotional_content import contains_link_or_email
 from sniffwell.reviews.rewards import estimate_new_review_points, reward_review
@@ -59,7 +64,7 @@ def create_review(
     session.add(review)
     session.flush()
     point_award = reward_review(session, clock, author, review, is_new=True)
-    add_to_aggregates(session, product, [review])
+    add_to_aggregates(session, [review])
     return _build_saved_review(review, point_award)
 
 
@@ -78,12 +83,12 @@ def update_review(
     author = lock_user(session, author_id)
     review = _get_own_review(session, author.id, review_id)
     _check_not_hidden(review)
-    product = lock_product(session, review.product_id)
-    remove_from_aggregates(session, product, review)
+    review.product = lock_product(session, review.product_id)
+    previous_contribution = read_contribution(review)
     _apply_fields(session, clock, review, fields)
     review.edited_at = clock.get_now()
     point_award = reward_review(session, clock, author, review, is_new=False)
-    add_to_aggregates(session, product, [review])
+    update_aggregates(session, removed=[previous_contribution], added=[read_contribution(review)])
     return _build_saved_review(review, point_award)
 
 
@@ -99,7 +104,7 @@ def delete_review(session: Session, clock: Clock, author_id: int, review_id: int
         review.body = ""
         review.photo_urls = []
     else:
-        remove_from_aggregates(session, product, review)
+        remove_from_aggregates(session, [review])
         session.delete(review)
 
 

@@ -90,9 +90,13 @@ class _CatalogueReplica:
 _replica = _CatalogueReplica()
 
 
+def update_search_index(session: Session) -> None:
+    _replica.load_changes(session)
+
+
 def search_products(session: Session, search: ProductSearch) -> ProductPage:
     """Return one page of matches. session must have no uncommitted product changes."""
-    _replica.load_changes(session)
+    update_search_index(session)
     return _replica.find_page(session, search)
 
 
