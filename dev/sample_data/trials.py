@@ -152,7 +152,7 @@ def _announce_winners(
 ) -> None:
     """Only the test logins get a notification, and nobody gets an email."""
     clock = _create_clock_at(context, event.announce_at)
-    record_draw(clock, event, login_applications, winners)
+    record_draw(context.session, clock, event, login_applications, winners)
     for winner in winners:
         winner.send_email_at = None
     for application in login_applications:

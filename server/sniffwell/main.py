@@ -2,15 +2,12 @@
 
 from sniffwell.application import create_app
 from sniffwell.core.clock import Clock
-from sniffwell.core.database import connect_to_mysql
+from sniffwell.core.database import DATABASE_TIMEOUT_SECONDS, connect_to_mysql
 from sniffwell.core.dependencies import Dependencies
 from sniffwell.core.mail import SmtpMailer
 from sniffwell.core.media_storage import DirectoryMediaStorage
 from sniffwell.core.request_logging import configure_logging
 from sniffwell.core.settings import ApiSettings, DatabaseSettings, MediaSettings, SmtpSettings
-
-# Without it, a MySQL host that stops answering would hold every connection indefinitely.
-DATABASE_TIMEOUT_SECONDS = 10
 
 configure_logging()
 settings = ApiSettings()

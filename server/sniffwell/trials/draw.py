@@ -2,7 +2,7 @@
 
 from secrets import SystemRandom
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session, joinedload
 
 from sniffwell.audit_log.models import AuditAction
@@ -49,6 +49,7 @@ def draw_unless_drawn(session: Session, clock: Clock, event_id: int) -> None:
 
 
 def record_draw(
+    session: Session,
     clock: Clock,
     event: TrialEvent,
     applications: list[TrialApplication],
@@ -57,8 +58,11 @@ def record_draw(
     """Store the result, and plan its announcement to every applicant."""
     event.drawn_at = clock.get_now()
     event.winner_count = len(winners)
-    for application in applications:
-        application.notify_result_at = event.announce_at
+    session.execute(
+        update(TrialApplication)
+        .where(TrialApplication.id.in_([application.id for application in applications]))
+        .values(notify_result_at=event.announce_at)
+    )
     for winner in winners:
         winner.review_due_at = event.review_due_at
         winner.send_email_at = event.announce_at
@@ -86,5 +90,5 @@ def _draw_winners(session: Session, clock: Clock, event: TrialEvent) -> None:
 
     candidates = list(filter(is_eligible, applications))
     winners = SystemRandom().sample(candidates, min(event.slots, len(candidates)))
-    record_draw(clock, event, applications, winners)
+    record_draw(session, clock, event, applications, winners)
     session.flush()
