@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +23,7 @@ interface DictionaryEntryRowProps {
   destination?: 'DictionaryEntry' | 'DictionaryEntryForm';
 }
 
-export function DictionaryEntryRow({
+export const DictionaryEntryRow = memo(function DictionaryEntryRow({
   entry,
   matchedAlias,
   isSuggestion,
@@ -55,7 +56,7 @@ export function DictionaryEntryRow({
       <Icon icon={ChevronRight} size={18} color="textTertiary" />
     </TouchableRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingLeft: GUTTER, paddingRight: SPACING.md, paddingVertical: SPACING.md },

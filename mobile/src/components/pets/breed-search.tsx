@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
@@ -25,6 +25,20 @@ export function BreedSearch({ species, selectedBreedId, onSelect }: BreedSearchP
   const { t } = useTranslation('pets');
   const [searchText, setSearchText] = useState('');
   const breedsQuery = useBreedSearch(species, searchText);
+  const renderBreed = useCallback(
+    ({ item: breed }: { item: BreedDetail }) => (
+      <TouchableRow
+        role="radio"
+        aria-checked={breed.id === selectedBreedId}
+        onPress={() => onSelect(breed)}
+        style={{ paddingHorizontal: GUTTER }}
+      >
+        <Text fill>{breed.name}</Text>
+        {breed.id === selectedBreedId && <Icon icon={Check} color="primary" />}
+      </TouchableRow>
+    ),
+    [onSelect, selectedBreedId],
+  );
   return (
     <>
       <Column paddingHorizontal="lg" paddingVertical="sm">
@@ -48,17 +62,7 @@ export function BreedSearch({ species, selectedBreedId, onSelect }: BreedSearchP
             message={t('breeds.emptyMessage')}
           />
         }
-        renderItem={({ item: breed }) => (
-          <TouchableRow
-            role="radio"
-            aria-checked={breed.id === selectedBreedId}
-            onPress={() => onSelect(breed)}
-            style={{ paddingHorizontal: GUTTER }}
-          >
-            <Text fill>{breed.name}</Text>
-            {breed.id === selectedBreedId && <Icon icon={Check} color="primary" />}
-          </TouchableRow>
-        )}
+        renderItem={renderBreed}
       />
     </>
   );
