@@ -46,7 +46,7 @@ def database():
 
 @pytest.fixture
 def client(database):
-    settings = ApiSettings(jwt_secret=secrets.token_hex(32))
+    settings = ApiSettings(jwt_secret=secrets.token_hex(32), support_email="support@example.com")
     with database.create_session.begin() as session:
         user = session.get(User, 1)
         grant_moderator_role(user)
