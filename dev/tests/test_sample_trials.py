@@ -32,7 +32,9 @@ LOAD_TIMES = {
 @pytest.fixture(scope="module", params=list(LOAD_TIMES))
 def context(request: pytest.FixtureRequest) -> SampleContext:
     """The members, products and trials, one hour after they were loaded."""
-    settings = ApiSettings(jwt_secret="secret-of-the-sample-trial-tests")
+    settings = ApiSettings(
+        jwt_secret="secret-of-the-sample-trial-tests", support_email="support@example.com"
+    )
     clock = OffsetClock(settings.service_time_zone, LOAD_TIMES[request.param] - datetime.now(UTC))
     database = create_memory_database()
     load_reference_data(database)

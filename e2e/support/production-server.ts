@@ -40,6 +40,7 @@ export async function startProductionApi(mediaDirectory: string): Promise<StopSe
     SMTP_SECURITY: 'none',
     SMTP_USERNAME: '',
     MAIL_FROM: 'hello@example.com',
+    SUPPORT_EMAIL: 'support@example.com',
   };
   const options = { cwd: ROOT_DIRECTORY, env };
   execFileSync(PYTHON_PATH, ['-c', CREATE_DATABASE_SCRIPT], options);

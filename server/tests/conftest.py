@@ -26,7 +26,9 @@ hypothesis_settings.load_profile("seeded")
 
 def build_dependencies(database, media_directory):
     return Dependencies(
-        settings=ApiSettings(jwt_secret="test-secret-that-is-32-characters"),
+        settings=ApiSettings(
+            jwt_secret="test-secret-that-is-32-characters", support_email="support@example.com"
+        ),
         database=database,
         clock=FrozenClock(),
         mailer=RecordingMailer(),

@@ -42,7 +42,7 @@ class SmtpSettings(EnvironmentSettings):
 
 class ApiSettings(EnvironmentSettings):
     jwt_secret: SecretStr = Field(min_length=32)
-    support_email: EmailStr | None = None
+    support_email: EmailStr
     service_time_zone: ZoneInfo = ZoneInfo("UTC")
     code_request_limit_per_ip_per_hour: PositiveInt = 60
     write_limit_per_minute: PositiveInt = 120

@@ -42,4 +42,4 @@ class InquiryPage(CursorPage[InquiryDetail]):
 
 
 class SupportContact(ResponseModel):
-    email: str | None = Field(description="Null when SUPPORT_EMAIL is not set.")
+    email: str

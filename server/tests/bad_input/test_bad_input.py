@@ -16,13 +16,13 @@ CORRUPTED_IMAGE_COUNT = 40
 
 
 @pytest.fixture
-def openapi(client):
+def api_description(client):
     return client.app.openapi()
 
 
 @pytest.fixture
-def valid_requests(openapi, member, moderator):
-    return build_valid_requests(openapi, member, moderator)
+def valid_requests(api_description, member, moderator):
+    return build_valid_requests(api_description, member, moderator)
 
 
 @pytest.fixture
@@ -49,10 +49,12 @@ def test_unchanged_request_of_every_operation_succeeds(valid_requests, send_and_
     assert {name: response.text for name, response in responses.items() if response.is_error} == {}
 
 
-def test_one_bad_value_never_causes_server_error(openapi, valid_requests, send_and_roll_back):
+def test_one_bad_value_never_causes_server_error(
+    api_description, valid_requests, send_and_roll_back
+):
     for operation_id, valid_request in valid_requests.items():
         random = Random(f"{SEED} {operation_id}")
-        for description, request in generate_mutations(openapi, valid_request, random):
+        for description, request in generate_mutations(api_description, valid_request, random):
             try:
                 assert send_and_roll_back(request).status_code < 500
             except Exception as error:

@@ -30,9 +30,7 @@
         <a href="/privacy">Privacy</a>
         <a href="/account-deletion">Delete account</a>
       </nav>
-      {% if support_email %}
       <p>Need a hand? Write to <a href="mailto:{{ support_email }}">{{ support_email }}</a>.</p>
-      {% endif %}
     </footer>
   </body>
 </html>
