@@ -14,7 +14,7 @@ from sniffwell.core.schemas import Id
 from sniffwell.users.blocks import exclude_blocked_authors
 from sniffwell.users.models import User
 
-# The popular list ranks only the newest posts, so that old favourites make way.
+# The popular list ranks only the newest posts, so that its first page keeps changing.
 POPULAR_CANDIDATE_COUNT = 500
 POPULAR_POST_COUNT = 100
 
@@ -53,17 +53,37 @@ def _fetch_latest_page(session: Session, conditions: _Conditions, cursor: str | 
 
 
 def _fetch_popular_page(session: Session, conditions: _Conditions, cursor: str | None) -> PostPage:
-    """Page through the ranking as it was on the first page: cursor lists the remaining ids.
+    """Page through the ranking of the first request, then through all other posts, newest first.
 
-    A keyset on like_count would repeat or skip a post whose count changes between two pages.
+    cursor lists the ranked ids and then the id that starts the page. A keyset on like_count
+    would repeat or skip a post whose count changes between two pages.
     """
-    ranked_ids = _decode_post_ids(cursor) if cursor else _rank_post_ids(session, conditions)
-    page_ids, remaining_ids = ranked_ids[:PAGE_SIZE], ranked_ids[PAGE_SIZE:]
-    posts = session.scalars(_select_posts([*conditions, Post.id.in_(page_ids)]))
+    if cursor:
+        *ranked_ids, start_id = _decode_post_ids(cursor)
+    elif ranked_ids := _rank_post_ids(session, conditions):
+        start_id = ranked_ids[0]
+    else:
+        return PostPage(items=[], next_cursor=None)
+    post_ids = _list_popular_post_ids(session, conditions, ranked_ids, start_id)
+    posts = session.scalars(_select_posts([*conditions, Post.id.in_(post_ids[:PAGE_SIZE])]))
+    has_next_page = len(post_ids) > PAGE_SIZE
     return PostPage(
-        items=sorted(posts, key=lambda post: page_ids.index(post.id)),
-        next_cursor=_CURSOR_SEPARATOR.join(map(str, remaining_ids)) or None,
+        items=sorted(posts, key=lambda post: post_ids.index(post.id)),
+        next_cursor=_encode_post_ids([*ranked_ids, post_ids[PAGE_SIZE]]) if has_next_page else None,
     )
+
+
+def _list_popular_post_ids(
+    session: Session, conditions: _Conditions, ranked_ids: list[int], start_id: int
+) -> list[int]:
+    """Return the ids from start_id onward: more than PAGE_SIZE unless the list ends sooner."""
+    post_ids = ranked_ids[ranked_ids.index(start_id) :] if start_id in ranked_ids else []
+    if len(post_ids) > PAGE_SIZE:
+        return post_ids
+    statement = select(Post.id).where(*conditions, Post.id.not_in(ranked_ids))
+    if start_id not in ranked_ids:
+        statement = statement.where(Post.id <= start_id)
+    return [*post_ids, *session.scalars(statement.order_by(Post.id.desc()).limit(PAGE_SIZE + 1))]
 
 
 def _rank_post_ids(session: Session, conditions: _Conditions) -> list[int]:
@@ -77,6 +97,10 @@ def _rank_post_ids(session: Session, conditions: _Conditions) -> list[int]:
     )
     order = [candidates.like_count.desc(), candidates.comment_count.desc(), candidates.id.desc()]
     return list(session.scalars(select(candidates.id).order_by(*order).limit(POPULAR_POST_COUNT)))
+
+
+def _encode_post_ids(post_ids: list[int]) -> str:
+    return _CURSOR_SEPARATOR.join(map(str, post_ids))
 
 
 def _decode_post_ids(cursor: str) -> list[int]:

@@ -41,7 +41,26 @@ def test_popular_ranks_only_newest_posts(client, member, monkeypatch):
     monkeypatch.setattr(feeds, "POPULAR_CANDIDATE_COUNT", 2)
     like_post(member, create_numbered_posts(member, 3)[0])
 
-    assert list_post_titles(client, sort="popular") == ["2", "1"]
+    assert list_post_titles(client, sort="popular") == ["2", "1", "0"]
+
+
+@pytest.mark.parametrize("ranked_post_count", [2, 3, 7])
+def test_popular_lists_every_post_once(client, member, monkeypatch, ranked_post_count):
+    monkeypatch.setattr(feeds, "PAGE_SIZE", 2)
+    monkeypatch.setattr(feeds, "POPULAR_POST_COUNT", ranked_post_count)
+    like_post(member, create_numbered_posts(member, 7)[1])
+
+    pages = [get_body(client.get("/posts?sort=popular"))]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(get_body(client.get(f"/posts?sort=popular&cursor={cursor}")))
+
+    titles = [[post["title"] for post in page["items"]] for page in pages]
+    assert titles == [["1", "6"], ["5", "4"], ["3", "2"], ["0"]]
+
+
+@pytest.mark.parametrize("sort", ["latest", "popular"])
+def test_list_is_empty_without_posts(client, sort):
+    assert get_body(client.get(f"/posts?sort={sort}")) == {"items": [], "nextCursor": None}
 
 
 def test_new_post_does_not_shift_next_page(client, member):
