@@ -15,7 +15,7 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("target_type", sa.String(length=32), nullable=False),
         sa.Column("target_id", sa.BigInteger(), nullable=False),
-        sa.Column("reporter_id", sa.BigInteger(), nullable=False),
+        sa.Column("reporter_id", sa.BigInteger(), nullable=True),
         sa.Column("reason", sa.String(length=32), nullable=False),
         sa.Column("detail", sa.String(length=300), nullable=True),
         sa.Column("status", sa.String(length=32), nullable=False),

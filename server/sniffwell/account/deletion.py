@@ -14,19 +14,19 @@ from sniffwell.notifications.service import delete_notifications
 from sniffwell.pets.service import delete_pets
 from sniffwell.points.ledger import void_points
 from sniffwell.products.saved_products import delete_saved_products
-from sniffwell.reports.account_deletion import erase_report_data
+from sniffwell.reports.account_deletion import erase_report_data, list_reported_author_ids
 from sniffwell.reviews.account_deletion import clear_review_photos, delete_reviews
 from sniffwell.suspensions.service import erase_suspension_data
 from sniffwell.trials.applications import erase_trial_applications
-from sniffwell.users.service import anonymize_user, lock_user
+from sniffwell.users.service import anonymize_user, lock_users
 
 
 def delete_account(
     session: Session, clock: Clock, settings: ApiSettings, user_id: int, *, delete_content: bool
 ) -> None:
     """Erase the member's personal data. delete_content also deletes reviews, posts and comments."""
-    user = lock_user(session, user_id)
-    erase_report_data(session, user.id, delete_content=delete_content)
+    user = lock_users(session, [user_id, *list_reported_author_ids(session, user_id)])[user_id]
+    erase_report_data(session, clock, user.id, delete_content=delete_content)
     erase_trial_applications(session, user.id)
     if delete_content:
         delete_reviews(session, user.id)

@@ -53,7 +53,7 @@ def create_comment(
     session.flush()
     record_comment_change(session, clock, post, count_change=1)
     _notify_post_author(session, clock, post, author_id)
-    subject = PointSubject(PointReason.COMMENT, comment.id, post.title)
+    subject = PointSubject(PointReason.COMMENT, comment.id, comment.excerpt)
     point_award = award_points(session, clock, author, subject)
     return CreatedComment(**dict(CommentDetail.model_validate(comment)), point_award=point_award)
 

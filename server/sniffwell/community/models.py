@@ -10,6 +10,7 @@ from sniffwell.users.models import User
 
 MAX_POST_TITLE_LENGTH = 60
 MAX_COMMENT_LENGTH = 500
+MAX_EXCERPT_LENGTH = 60
 MAX_TERM_LENGTH = 16
 
 
@@ -76,3 +77,12 @@ class Comment(Base):
 
     author: Mapped[User] = relationship()
     post: Mapped[Post] = relationship()
+
+    @property
+    def excerpt(self) -> str:
+        """The start of body, which names the comment in its author's history and inbox.
+
+        A copy of the post's title there would remain after the post's author has deleted it.
+        """
+        text = " ".join(self.body.split())
+        return text if len(text) <= MAX_EXCERPT_LENGTH else f"{text[:MAX_EXCERPT_LENGTH].rstrip()}…"

@@ -1,26 +1,40 @@
-from sqlalchemy import delete
+from collections.abc import Sequence
+
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from sniffwell.core.database import select_for_update
+from sniffwell.core.clock import Clock
+from sniffwell.live_updates.models import LiveUpdateType
+from sniffwell.live_updates.service import publish_live_update
 from sniffwell.reports.models import Report, ReportStatus
+from sniffwell.reports.service import lock_open_reports
 from sniffwell.reports.targets import find_target
 
 
-def erase_report_data(session: Session, user_id: int, *, delete_content: bool) -> None:
+def list_reported_author_ids(session: Session, reporter_id: int) -> Sequence[int]:
+    """Return the users whom the caller of erase_report_data must lock with reporter_id."""
+    return session.scalars(
+        select(Report.author_id).filter_by(reporter_id=reporter_id, status=ReportStatus.OPEN)
+    ).all()
+
+
+def erase_report_data(
+    session: Session, clock: Clock, user_id: int, *, delete_content: bool
+) -> None:
     """Delete the member's reports and, with delete_content, those that quote their content."""
-    own_reports = select_for_update(Report).filter_by(reporter_id=user_id).order_by(Report.id)
-    for report in session.scalars(own_reports).all():
-        if _is_hiding_content(session, report):
-            # Without its reports, hidden content would leave the queue and never be decided.
-            report.detail = None
-        else:
-            session.delete(report)
+    open_reports = select(Report).filter_by(reporter_id=user_id, status=ReportStatus.OPEN)
+    for report in session.scalars(open_reports).all():
+        publish_live_update(session, clock, LiveUpdateType.REPORT_QUEUE, report.id)
+        if _is_last_report_on_hidden_content(session, report):
+            # An anonymous row keeps the content in the queue until a moderator decides.
+            report.reporter_id = report.detail = None
+    session.execute(delete(Report).where(Report.reporter_id == user_id))
     if delete_content:
         session.execute(delete(Report).where(Report.author_id == user_id))
 
 
-def _is_hiding_content(session: Session, report: Report) -> bool:
-    if report.status is not ReportStatus.OPEN:
-        return False
+def _is_last_report_on_hidden_content(session: Session, report: Report) -> bool:
     target = find_target(session, report.target_type, report.target_id)
-    return target is not None and target.is_hidden
+    if target is None or not target.is_hidden:
+        return False
+    return len(lock_open_reports(session, report.target_type, report.target_id)) == 1

@@ -53,11 +53,12 @@ def _notify_author(
 ) -> None:
     if target.is_deleted:
         return
+    content = target.content
     notify_user(
         session,
         clock,
-        target.content.author,
-        _NOTIFICATION_TYPES[type(target.content), hidden_reason],
+        content.author,
+        _NOTIFICATION_TYPES[type(content), hidden_reason],
         subject_id=target.subject_id,
-        subject_title=target.subject_title,
+        subject_title=content.excerpt if isinstance(content, Comment) else target.subject_title,
     )

@@ -40,7 +40,8 @@ class Report(Base):
     id: Mapped[PrimaryKey]
     target_type: Mapped[ReportTargetType]
     target_id: Mapped[int] = mapped_column(ID_TYPE)
-    reporter_id: Mapped[int] = mapped_column(ForeignKey("users.id"), index=True)
+    # Null for the last open report on hidden content, once its reporter's account is deleted.
+    reporter_id: Mapped[int | None] = mapped_column(ForeignKey("users.id"), index=True)
     reason: Mapped[ReportReason]
     detail: Mapped[str | None] = mapped_column(String(MAX_REPORT_DETAIL_LENGTH))
     status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.OPEN, index=True)

@@ -12,6 +12,7 @@ from tests.support.community import (
 )
 from tests.support.concurrency import count_status_codes, run_in_parallel
 from tests.support.points import get_balance, list_ledger_amounts
+from tests.support.reports import create_reports
 from tests.support.responses import get_body, get_error
 
 
@@ -121,3 +122,17 @@ def test_mutual_parallel_comments_do_not_deadlock(member, other_member, post):
 
     assert count_status_codes(responses) == {201: 10}
     assert get_post(member, post)["commentCount"] == 5
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_title"), [("So\nsweet", "So sweet"), ("a" * 61, "a" * 60 + "…")]
+)
+@pytest.mark.parametrize("path", ["/points/entries", "/notifications"])
+def test_commenter_data_quotes_comment_instead_of_post(
+    client, member, other_member, path, body, expected_title
+):
+    create_reports(client, "comment", create_comment(member, create_post(other_member), body))
+
+    items = get_body(member.get(path))["items"]
+
+    assert {item["subjectTitle"] for item in items} == {expected_title}
