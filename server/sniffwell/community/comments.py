@@ -11,7 +11,7 @@ from sniffwell.core.pagination import fetch_page
 from sniffwell.live_updates.models import LiveUpdateType
 from sniffwell.live_updates.service import publish_live_update
 from sniffwell.notifications.models import NotificationType
-from sniffwell.notifications.service import notify_user
+from sniffwell.notifications.service import delete_subject_notifications, notify_user
 from sniffwell.points.ledger import PointSubject, award_points, reverse_points
 from sniffwell.points.models import PointReason
 from sniffwell.users.blocks import exclude_blocked_authors, has_blocked_user
@@ -103,6 +103,8 @@ def record_comment_change(session: Session, clock: Clock, post: Post, *, count_c
 def _notify_post_author(session: Session, clock: Clock, post: Post, commenter_id: int) -> None:
     if commenter_id == post.author_id or has_blocked_user(session, post.author_id, commenter_id):
         return
+    # One row per post, so that many comments do not push other notifications off the first page.
+    delete_subject_notifications(session, post.author, NotificationType.POST_COMMENTED, post.id)
     notify_user(
         session,
         clock,

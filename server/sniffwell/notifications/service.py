@@ -53,6 +53,7 @@ def count_unread_notifications(session: Session, user_id: int) -> int:
 def mark_notification_read(
     session: Session, clock: Clock, user_id: int, notification_id: int
 ) -> None:
+    lock_user(session, user_id)
     notification = session.get(Notification, notification_id)
     if notification is None or notification.user_id != user_id:
         raise NotFoundError("Notification", notification_id)
@@ -68,6 +69,17 @@ def mark_all_notifications_read(session: Session, clock: Clock, user_id: int) ->
         .values(is_read=True)
     )
     publish_live_update(session, clock, LiveUpdateType.NOTIFICATIONS, user_id)
+
+
+def delete_subject_notifications(
+    session: Session, user: User, notification_type: NotificationType, subject_id: int
+) -> None:
+    """Delete the notifications that a new one replaces. The caller has locked user."""
+    session.execute(
+        delete(Notification).filter_by(
+            user_id=user.id, type=notification_type, subject_id=subject_id
+        )
+    )
 
 
 def delete_notifications(session: Session, user_id: int) -> None:

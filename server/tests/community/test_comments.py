@@ -73,6 +73,18 @@ def test_comment_notifies_post_author(member, other_member, post):
     assert (notification["type"], notification["subjectId"]) == ("postCommented", post["id"])
 
 
+def test_further_comment_replaces_notification_of_its_post(member, other_member):
+    first_post, second_post = create_post(member, title="1"), create_post(member, title="2")
+    create_comment(other_member, first_post)
+    create_comment(other_member, second_post)
+    member.post("/notifications/read")
+
+    create_comment(other_member, first_post)
+
+    items = get_body(member.get("/notifications"))["items"]
+    assert [(item["subjectTitle"], item["isRead"]) for item in items] == [("1", False), ("2", True)]
+
+
 def test_comment_on_own_post_sends_no_notification(other_member, post):
     create_comment(other_member, post)
 
