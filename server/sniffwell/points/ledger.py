@@ -48,8 +48,7 @@ def award_points(session: Session, clock: Clock, user: User, subject: PointSubje
         entries = _list_subject_entries(session, user, subject.reason, subject.ref_id)
         award = PointAward(amount=full_amount - _sum_awards(entries), is_limited=False)
     else:
-        remaining_amount = DAILY_POINT_LIMIT - sum_points_earned_today(session, clock, user.id)
-        amount = max(min(full_amount, remaining_amount), 0)
+        amount = apply_daily_limit(session, clock, user.id, full_amount)
         award = PointAward(amount=amount, is_limited=amount < full_amount)
     _append_entry(session, clock, user, subject, PointEntryKind.AWARD, award.amount)
     return award
@@ -92,6 +91,12 @@ def void_points(session: Session, clock: Clock, user: User) -> None:
     session.execute(
         update(PointEntry).where(PointEntry.user_id == user.id).values(subject_title="")
     )
+
+
+def apply_daily_limit(session: Session, clock: Clock, user_id: int, amount: int) -> int:
+    """Return the part of amount that the user can still earn today."""
+    remaining_amount = DAILY_POINT_LIMIT - sum_points_earned_today(session, clock, user_id)
+    return max(min(amount, remaining_amount), 0)
 
 
 def sum_points_earned_today(session: Session, clock: Clock, user_id: int) -> int:

@@ -20,7 +20,7 @@ _POSSESSIVE_PATTERN = re.compile("['’]s$")
 _HANGUL_PATTERN = re.compile("[가-힣]+")
 
 _TERMS = tomllib.loads(Path(__file__).with_name("keyword_terms.toml").read_text("utf-8"))
-_SINGULARS_BY_PLURAL: dict[str, str] = _TERMS["english"]["irregular_plurals"]
+_BASE_FORMS_BY_WORD: dict[str, str] = _TERMS["english"]["base_forms"]
 _EXACT_STOPWORDS = frozenset(_TERMS["english"]["exact_stopwords"].split())
 _KOREAN_WHOLE_WORDS = frozenset(_TERMS["korean"]["whole_words"].split())
 _KOREAN_PARTICLE_PATTERN = re.compile(f"(?<=.)({'|'.join(_TERMS['korean']['particles'].split())})$")
@@ -37,7 +37,7 @@ class _Token(NamedTuple):
 def stem_word(word: str) -> str:
     folded_word = fold_text(word)
     # A Stemmer is not thread-safe, so each call has its own.
-    stem: str = Stemmer("english").stemWord(_SINGULARS_BY_PLURAL.get(folded_word, folded_word))
+    stem: str = Stemmer("english").stemWord(_BASE_FORMS_BY_WORD.get(folded_word, folded_word))
     return stem
 
 

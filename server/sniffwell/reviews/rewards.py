@@ -3,13 +3,7 @@
 from sqlalchemy.orm import Session
 
 from sniffwell.core.clock import Clock
-from sniffwell.points.ledger import (
-    DAILY_POINT_LIMIT,
-    POINTS_BY_REASON,
-    PointSubject,
-    award_points,
-    sum_points_earned_today,
-)
+from sniffwell.points.ledger import POINTS_BY_REASON, PointSubject, apply_daily_limit, award_points
 from sniffwell.points.models import PointReason
 from sniffwell.points.schemas import PointAward
 from sniffwell.reviews.models import Review
@@ -40,5 +34,4 @@ def estimate_new_review_points(
 ) -> int:
     if trial is not None and trial.is_on_time:
         return POINTS_BY_REASON[PointReason.TRIAL_REVIEW]
-    remaining_amount = DAILY_POINT_LIMIT - sum_points_earned_today(session, clock, author_id)
-    return min(POINTS_BY_REASON[PointReason.REVIEW], remaining_amount)
+    return apply_daily_limit(session, clock, author_id, POINTS_BY_REASON[PointReason.REVIEW])

@@ -13,6 +13,7 @@ from sniffwell.reviews.keyword_extraction import extract_keywords, find_words_wi
         pytest.param("The bag’s zipper", ["bag", "zipper"], id="possessive"),
         pytest.param("Treats, treat", ["treats"], id="plural"),
         pytest.param("Teeth, tooth", ["teeth"], id="irregular plural"),
+        pytest.param("Easy, easier", ["easy"], id="comparative"),
         pytest.param("Pâté, pate", ["pâté"], id="accents"),
         pytest.param("Last one lasted", ["lasted"], id="exact stopword"),
         pytest.param("12kg 🐶 !!!", [], id="numbers and symbols"),

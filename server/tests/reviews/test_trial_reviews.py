@@ -10,6 +10,7 @@ from tests.support.reviews import (
     get_own_review_status,
     hide_review,
     put_review,
+    restore_review,
 )
 from tests.support.trials import create_won_trial, get_application_status
 
@@ -75,3 +76,21 @@ def test_only_upheld_violation_reopens_trial(client, winner, product, reason, ex
     hide_review(client, create_review(winner, product), reason)
 
     assert get_application_status(winner) == expected_status
+
+
+def test_restoring_trial_review_returns_100_points(client, winner, product):
+    review = create_review(winner, product)
+    hide_review(client, review)
+
+    restore_review(client, review)
+
+    assert list_ledger_amounts(winner) == [100, -100, 100]
+
+
+def test_violation_after_due_date_makes_winner_overdue(client, winner, product, clock):
+    review = create_review(winner, product)
+    clock.advance_time(days=15)
+
+    hide_review(client, review, HiddenReason.VIOLATION)
+
+    assert get_application_status(winner) == "overdue"
