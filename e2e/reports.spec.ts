@@ -1,4 +1,4 @@
-import { createPost, reportPostAsNewMembers } from './support/community';
+import { createPost, reportAsNewMembers } from './support/community';
 import { chooseMenuAction, confirmAction } from './support/dialogs';
 import { expect, test } from './support/fixtures';
 import { MODERATOR_EMAIL } from './support/members';
@@ -9,7 +9,7 @@ test('acceptance check 10: three reports hide a post and queue it', async ({
   createMember,
 }) => {
   const post = await createPost(await createMember());
-  await reportPostAsNewMembers(post.id, 2);
+  await reportAsNewMembers('post', post.id, 2);
   await signIn();
   await page.goto(`/posts/${post.id}`);
 

@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/capture';
-import { createPost, reportPostAsNewMembers } from '../support/community';
+import { createPost, reportAsNewMembers } from '../support/community';
 import { chooseMenuAction } from '../support/dialogs';
 import { expect, test } from '../support/fixtures';
 import { MEMBER_EMAIL, MODERATOR_EMAIL } from '../support/members';
@@ -44,7 +44,7 @@ test('hidden post and blocked members', async ({ page, signIn, createMember }) =
     title: 'Handmade collars for sale',
     body: 'All sizes, and free shipping this week.',
   });
-  await reportPostAsNewMembers(post.id, 3);
+  await reportAsNewMembers('post', post.id, 3);
   await member.put(`/blocked-members/${(await createMember()).account.id}`);
   await page.goto('/my-posts');
   await captureScreen(page, 'my-posts');
@@ -52,4 +52,14 @@ test('hidden post and blocked members', async ({ page, signIn, createMember }) =
   await captureScreen(page, 'post-hidden');
   await page.goto('/blocked-members');
   await captureScreen(page, 'blocked-members');
+});
+
+test('guest and empty states', async ({ page, signIn }) => {
+  await page.goto('/posts/1');
+  await captureScreen(page, 'post-guest');
+  await signIn();
+  await page.goto('/notifications');
+  await captureScreen(page, 'notifications-empty');
+  await page.goto('/posts/999999');
+  await captureScreen(page, 'post-unavailable');
 });

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/capture';
+import { reportAsNewMembers } from '../support/community';
 import { addPhoto } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { createPet, MEMBER_EMAIL } from '../support/members';
-import { fillReviewForm } from '../support/reviews';
+import { createReview, fillReviewForm } from '../support/reviews';
 
 async function scrollToHeading(page: Page, name: string): Promise<void> {
   await page.getByRole('heading', { name }).evaluate((heading) => {
@@ -33,6 +34,13 @@ test('review form', async ({ page, signIn }) => {
   await addPhoto(page);
   await expect(page.getByText('1/5')).toBeVisible();
   await captureScreen(page, 'review-form');
+});
+
+test('hidden review', async ({ page, signIn }) => {
+  const review = await createReview(await signIn(), '22');
+  await reportAsNewMembers('review', review.id, 3);
+  await page.goto('/review-form/22');
+  await captureScreen(page, 'review-hidden');
 });
 
 test('my reviews and recommendations', async ({ page, signIn }) => {

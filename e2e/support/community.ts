@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import type { CreatedPost, PostFields } from '@/lib/api/generated/types.gen';
+import type { CreatedPost, PostFields, ReportTargetType } from '@/lib/api/generated/types.gen';
 
 import { createMember, type Member } from './members';
 
@@ -16,14 +16,14 @@ export function createPost(author: Member, fields: Partial<PostFields> = {}): Pr
   });
 }
 
-export async function reportPostAsNewMembers(postId: string, reportCount: number): Promise<void> {
+export async function reportAsNewMembers(
+  targetType: ReportTargetType,
+  targetId: string,
+  reportCount: number,
+): Promise<void> {
   for (let index = 0; index < reportCount; index += 1) {
     const reporter = await createMember();
-    await reporter.post('/reports', {
-      targetType: 'post',
-      targetId: postId,
-      reason: 'advertising',
-    });
+    await reporter.post('/reports', { targetType, targetId, reason: 'advertising' });
   }
 }
 

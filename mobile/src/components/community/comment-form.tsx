@@ -1,5 +1,6 @@
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
@@ -32,6 +33,8 @@ export function CommentForm({ postId, editedComment, onCreated, onEditEnd }: Com
   const { t } = useTranslation(['community', 'common', 'ui']);
   const styles = useStyles();
   const isOnline = useIsOnline();
+  // Not `numberOfLines`: Android keeps a limit of one line after that prop is removed.
+  const singleLineStyle = { maxHeight: MIN_HEIGHT.control * useWindowDimensions().fontScale };
   const draftKey = `comment:${postId}:${editedComment?.id ?? 'new'}`;
   const { form, discardDraft } = useDraftForm({
     draftKey,
@@ -103,8 +106,7 @@ export function CommentForm({ postId, editedComment, onCreated, onEditEnd }: Com
               onChangeText={field.onChange}
               autoFocus={editedComment !== null}
               multiline
-              numberOfLines={field.value === '' ? 1 : undefined}
-              style={styles.input}
+              style={[styles.input, field.value === '' && singleLineStyle]}
             />
           )}
         />

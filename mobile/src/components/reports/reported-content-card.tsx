@@ -20,6 +20,7 @@ export function ReportedContentCard({ item }: { item: ReportQueueItem }) {
   const earlierTexts = [...new Set(reports.map((report) => report.reportedText))].filter(
     (text) => text !== currentContent?.text,
   );
+  const isDeletedPost = targetType === 'post' && currentContent === null;
 
   function openSubject(): void {
     if (targetType === 'review') navigation.navigate('Product', { productId: subjectId });
@@ -27,7 +28,7 @@ export function ReportedContentCard({ item }: { item: ReportQueueItem }) {
   }
 
   return (
-    <Card variant="inset" gap="none" style={styles.card}>
+    <Card variant="inset" gap="none" style={!isDeletedPost && styles.card}>
       <Column gap="sm">
         <Text variant="hint" weight="semibold">
           {t('queue.author', { name: getDisplayName(author), date: formatDate(author.createdAt) })}
@@ -45,14 +46,18 @@ export function ReportedContentCard({ item }: { item: ReportQueueItem }) {
           </>
         )}
       </Column>
-      <TextLink
-        variant="hint"
-        label={
-          targetType === 'post' ? t('queue.openPost') : t('queue.subject', { title: subjectTitle })
-        }
-        trailingIcon={ChevronRight}
-        onPress={openSubject}
-      />
+      {!isDeletedPost && (
+        <TextLink
+          variant="hint"
+          label={
+            targetType === 'post'
+              ? t('queue.openPost')
+              : t('queue.subject', { title: subjectTitle })
+          }
+          trailingIcon={ChevronRight}
+          onPress={openSubject}
+        />
+      )}
     </Card>
   );
 }

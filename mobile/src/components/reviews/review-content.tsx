@@ -7,7 +7,7 @@ import { PhotoStrip } from '@/components/ui/photo-strip';
 import { StarRating } from '@/components/ui/star-rating';
 import { Text } from '@/components/ui/text';
 import type { ReviewDetail } from '@/lib/api/generated/types.gen';
-import { formatRelativeTime } from '@/lib/text/format-date';
+import { formatContentTime } from '@/lib/community/format-content-time';
 
 import { ReviewBody } from './review-body';
 
@@ -19,14 +19,13 @@ interface ReviewContentProps {
 /** The stars, labels, text and photos of a review. */
 export function ReviewContent({ review, highlightedWords }: ReviewContentProps) {
   const { t } = useTranslation('reviews');
-  const time = formatRelativeTime(review.createdAt);
   return (
     <Column gap="sm">
       <Row gap="sm" wrap>
         <StarRating rating={review.rating} size={15} />
         {review.sponsored && <Badge tone="info" icon={Gift} label={t('card.sponsored')} />}
         <Text variant="caption" color="textTertiary">
-          {review.editedAt ? t('card.edited', { time }) : time}
+          {formatContentTime(review)}
         </Text>
       </Row>
       <ReviewBody body={review.body} highlightedWords={highlightedWords} />

@@ -14,6 +14,8 @@ export const INVALIDATED_OPERATIONS: Record<LiveUpdateType, readonly OperationNa
     'listNotifications',
     'listMyPosts',
     'listOwnReviews',
+    'getOwnReviewStatus',
+    'listProductReviews',
     'listOwnCatalogueRequests',
     'listOwnInquiries',
     'getProduct',

@@ -8,4 +8,6 @@ export const CONTENT_OPERATIONS: OperationName[] = [
   'listProductReviews',
   'getProduct',
   'listProducts',
+  'listSavedProducts',
+  'listRecommendations',
 ];

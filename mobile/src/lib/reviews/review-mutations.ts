@@ -4,6 +4,7 @@ import type { ReviewDetail } from '@/lib/api/generated/types.gen';
 import { deleteDraft } from '@/lib/drafts/draft-store';
 import { showToast } from '@/lib/feedback/toast';
 import { i18n } from '@/lib/i18n/i18n';
+import { INVALIDATED_OPERATIONS } from '@/lib/live-updates/invalidated-operations';
 import { uploadPhotos } from '@/lib/media/upload-photos';
 import { type OperationName, queryClient } from '@/lib/query/query-client';
 import { useWriteMutation } from '@/lib/query/use-write-mutation';
@@ -20,9 +21,7 @@ const REVIEW_OPERATIONS: OperationName[] = [
   'listProducts',
   'listSavedProducts',
   'listRecommendations',
-  'getAccount',
-  'getPointSummary',
-  'listPointEntries',
+  ...INVALIDATED_OPERATIONS.points,
   ...TRIAL_OPERATIONS,
 ];
 

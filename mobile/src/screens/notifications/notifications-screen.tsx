@@ -17,6 +17,7 @@ import {
   useNotifications,
   useUnreadCount,
 } from '@/lib/notifications/use-notifications';
+import { refetchActiveQueries } from '@/lib/query/query-client';
 
 export function NotificationsScreen() {
   const { t } = useTranslation('notifications');
@@ -57,6 +58,7 @@ function NotificationList() {
     <QueryList
       query={useNotifications()}
       renderItem={renderNotification}
+      onRefresh={refetchActiveQueries}
       emptyState={<EmptyState icon={Bell} title={t('emptyTitle')} message={t('emptyMessage')} />}
     />
   );

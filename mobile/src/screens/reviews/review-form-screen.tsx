@@ -15,7 +15,8 @@ import { useReviewFormData } from '@/lib/reviews/use-review-form-data';
 export function ReviewFormScreen({ route }: ScreenProps<'ReviewForm'>) {
   const { t } = useTranslation('reviews');
   const formQuery = useReviewFormData(route.params.productId);
-  const title = formQuery.data?.status.review ? t('form.editTitle') : t('form.createTitle');
+  const formTitle = formQuery.data?.status.review ? t('form.editTitle') : t('form.createTitle');
+  const title = formQuery.data?.status.hiddenReason ? t('form.hiddenTitle') : formTitle;
   return (
     <Screen header={<StackHeader leading="close" title={title} />}>
       <MemberGate message={t('form.guest')}>
