@@ -9,14 +9,9 @@ import { FORM_SCREENS, FULL_SCREENS, TAB_SCREENS } from './screens';
 
 const SCREENS = [...Object.values(TAB_SCREENS).flat(), ...FULL_SCREENS, ...FORM_SCREENS];
 
-const ENUM_PARAMETERS: Record<string, string> = {
-  documentType: 'terms',
-  targetType: 'post',
-  type: 'newProduct',
-};
-
+/** Sets each path parameter to the first value that its pattern lists, or else to "1". */
 function resolveLink(pathPattern: string) {
-  const path = pathPattern.replace(/:(\w+)\??/g, (_, name) => ENUM_PARAMETERS[name] ?? '1');
+  const path = pathPattern.replace(/:\w+(?:\((\w+).*?\))?/g, (_, value) => value ?? '1');
   const state = getStateFromPath(path, linking.config);
   return state && findFocusedRoute(state);
 }

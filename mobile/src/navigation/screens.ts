@@ -124,7 +124,7 @@ export const FORM_SCREENS = [
   defineScreen('DictionaryEntryForm', DictionaryEntryFormScreen, 'food-form'),
   defineScreen('CampaignForm', CampaignFormScreen, 'campaign-form'),
   defineScreen('ReviewForm', ReviewFormScreen, 'review-form/:productId'),
-  defineScreen('Report', ReportScreen, 'report/:targetType/:targetId'),
+  defineScreen('Report', ReportScreen, 'report/:targetType(post|comment|review)/:targetId'),
   defineScreen(
     'CatalogueRequestForm',
     CatalogueRequestFormScreen,
