@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/capture';
 import { goOffline, waitUntilCached } from '../support/device';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { MEMBER_EMAIL } from '../support/members';
 import { addComparedProduct, PRODUCT_IDS, searchCatalogue } from '../support/products';
@@ -84,6 +85,16 @@ test('offline catalogue', async ({ page }) => {
   await page.goto('/products');
   await expect(page.getByText('Products you viewed')).toBeVisible();
   await captureScreen(page, 'catalogue-offline');
+});
+
+test('failed requests', async ({ page }) => {
+  await page.goto('/products/999999');
+  await captureScreen(page, 'product-missing');
+
+  await page.route(`${API_URL}/products?*`, (route) => route.fulfill({ status: 500 }));
+  await page.goto('/products');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'catalogue-error');
 });
 
 test('compare', async ({ page, signIn }) => {

@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RequestLink } from '@/components/catalogue-requests/request-link';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
@@ -68,7 +69,12 @@ export function AafcoCheck({ product }: { product: ProductDetail }) {
           )}
         </Column>
       )}
-      {lacksOnlyMoisture && <Notice tone="neutral" message={t('nutrition.noMoisture')} />}
+      {lacksOnlyMoisture && (
+        <Column gap="md">
+          <Notice tone="neutral" message={t('nutrition.noMoisture')} />
+          <RequestLink type="ingredient" productId={product.id} />
+        </Column>
+      )}
       {profile.nutrientRows.map((row) => (
         <NutrientBar key={row.nutrient} product={product} row={row} />
       ))}

@@ -57,12 +57,13 @@ export function NutrientBar({ product, row }: { product: ProductDetail; row: Nut
         <Text variant="caption" color="textTertiary">
           {t(`nutrition.${limitType}`, { percent: limitPercent })}
         </Text>
-        {labelPercent !== null && (
+        {labelPercent === null ? (
+          <RequestLink type="ingredient" productId={product.id} />
+        ) : (
           <Text variant="caption" color="textTertiary">
             {t('nutrition.labelValue', { percent: labelPercent })}
           </Text>
         )}
-        {status === 'noData' && <RequestLink type="ingredient" productId={product.id} />}
       </Row>
       {status === 'below' && (
         <Text variant="hint" color="textSecondary">
