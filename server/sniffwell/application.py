@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from sqlalchemy.exc import DBAPIError
 
 from sniffwell.core.body_limit import BodyLimitMiddleware
+from sniffwell.core.cache_control import DefaultCacheControlMiddleware
 from sniffwell.core.dependencies import Dependencies
 from sniffwell.core.error_handlers import add_error_handlers
 from sniffwell.core.errors import ErrorResponse
@@ -44,6 +45,7 @@ def define_api() -> FastAPI:
     add_error_handlers(app)
     app.exception_handler(RepeatedRequestError)(replay_response)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/media": MAX_UPLOAD_BODY_BYTES})
+    app.add_middleware(DefaultCacheControlMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     return app
 
