@@ -26,7 +26,7 @@ beforeEach(() => {
 });
 
 it('opens from a product without an ingredient list', async () => {
-  mockApi('GET /products/1', buildProductDetail({ category: 'grooming', rawMaterials: [] }));
+  mockApi('GET /products/1', buildProductDetail({ nutrition: null, rawMaterials: [] }));
   await renderScreen('Product', { params: { productId: '1' }, account });
 
   await pressButton('Add from the label');
