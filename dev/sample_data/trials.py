@@ -152,7 +152,8 @@ def _announce_winners(
 ) -> None:
     """Only the test logins get a notification, and nobody gets an email."""
     clock = _create_clock_at(context, event.announce_at)
-    record_draw(context.session, clock, event, login_applications, winners)
+    notified_ids = [application.id for application in login_applications]
+    record_draw(context.session, clock, event, notified_ids, winners)
     for winner in winners:
         winner.send_email_at = None
     for application in login_applications:

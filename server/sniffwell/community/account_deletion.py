@@ -26,20 +26,19 @@ def erase_community_data(
         session.execute(update(Post).where(Post.author_id == user_id).values(photo_urls=[]))
         return
     is_own_post, is_own_comment = Post.author_id == user_id, Comment.author_id == user_id
-    own_posts = session.scalars(
-        select(Post).where(is_own_post).options(undefer(Post.search_text))
-    ).all()
+    own_post_ids = session.scalars(select(Post.id).where(is_own_post)).all()
     comments = session.execute(select(Comment.post_id, Comment.status).where(is_own_comment)).all()
     visible_comment_counts = Counter(
         post_id for post_id, status in comments if status is ContentStatus.VISIBLE
     )
-    post_ids = [*(post.id for post in own_posts), *(comment.post_id for comment in comments)]
+    post_ids = [*own_post_ids, *(comment.post_id for comment in comments)]
     for post in lock_rows(session, Post, post_ids).values():
         if post.author_id == user_id:
             publish_live_update(session, clock, LiveUpdateType.POST, post.id)
         else:
             count_change = -visible_comment_counts[post.id]
             record_comment_change(session, clock, post, count_change=count_change)
-    unindex_posts(session, own_posts)
+    own_posts = select(Post).where(is_own_post).options(undefer(Post.search_text))
+    unindex_posts(session, session.scalars(own_posts))
     session.execute(delete(Comment).where(is_own_comment))
     session.execute(delete(Post).where(is_own_post))

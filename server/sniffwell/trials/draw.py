@@ -1,5 +1,7 @@
 """The single draw of an event's winners."""
 
+from collections.abc import Iterator
+from itertools import islice
 from secrets import SystemRandom
 
 from sqlalchemy import select, update
@@ -17,6 +19,8 @@ from sniffwell.trials.models import TrialApplication, TrialEvent
 from sniffwell.trials.review_obligations import schedule_review_notifications
 from sniffwell.trials.statuses import has_deadline_passed
 from sniffwell.users.service import lock_users
+
+ELIGIBILITY_BATCH_SIZE = 20
 
 
 def draw_as_moderator(
@@ -52,7 +56,7 @@ def record_draw(
     session: Session,
     clock: Clock,
     event: TrialEvent,
-    applications: list[TrialApplication],
+    application_ids: list[int],
     winners: list[TrialApplication],
 ) -> None:
     """Store the result, and plan its announcement to every applicant."""
@@ -60,7 +64,7 @@ def record_draw(
     event.winner_count = len(winners)
     session.execute(
         update(TrialApplication)
-        .where(TrialApplication.id.in_([application.id for application in applications]))
+        .where(TrialApplication.id.in_(application_ids))
         .values(notify_result_at=event.announce_at)
     )
     for winner in winners:
@@ -74,21 +78,29 @@ def _list_applicant_ids(session: Session, event_id: int) -> list[int]:
 
 
 def _draw_winners(session: Session, clock: Clock, event: TrialEvent) -> None:
+    """The first eligible applications of a random order win, so the others need not be read."""
     # Read under the event lock, to include an application that committed at the last instant.
-    statement = (
-        select(TrialApplication)
-        .where(TrialApplication.event_id == event.id)
-        .options(joinedload(TrialApplication.user), joinedload(TrialApplication.pet))
-    )
-    applications = list(session.scalars(statement))
-    user_ids = [application.user_id for application in applications]
-    barred_user_ids = list_barred_user_ids(session, clock, event, user_ids)
-
-    def is_eligible(application: TrialApplication) -> bool:
-        pets = [application.pet] if application.pet else []
-        return not find_member_ineligibility_reason(event, application.user, pets, barred_user_ids)
-
-    candidates = list(filter(is_eligible, applications))
-    winners = SystemRandom().sample(candidates, min(event.slots, len(candidates)))
-    record_draw(session, clock, event, applications, winners)
+    statement = select(TrialApplication.id).filter_by(event_id=event.id)
+    application_ids = list(session.scalars(statement))
+    SystemRandom().shuffle(application_ids)
+    candidates = _iterate_eligible_applications(session, clock, event, application_ids)
+    record_draw(session, clock, event, application_ids, list(islice(candidates, event.slots)))
     session.flush()
+
+
+def _iterate_eligible_applications(
+    session: Session, clock: Clock, event: TrialEvent, application_ids: list[int]
+) -> Iterator[TrialApplication]:
+    """Yield in the order of application_ids."""
+    statement = select(TrialApplication).options(
+        joinedload(TrialApplication.user), joinedload(TrialApplication.pet)
+    )
+    for start_index in range(0, len(application_ids), ELIGIBILITY_BATCH_SIZE):
+        batch_ids = application_ids[start_index : start_index + ELIGIBILITY_BATCH_SIZE]
+        applications = session.scalars(statement.where(TrialApplication.id.in_(batch_ids))).all()
+        user_ids = [application.user_id for application in applications]
+        barred_user_ids = list_barred_user_ids(session, clock, event, user_ids)
+        for application in sorted(applications, key=lambda item: batch_ids.index(item.id)):
+            pets = [application.pet] if application.pet else []
+            if not find_member_ineligibility_reason(event, application.user, pets, barred_user_ids):
+                yield application
