@@ -56,6 +56,16 @@ def test_moderator_racing_two_schedulers_draws_once(
     assert [len(list_notification_types(member)) for member in members] == [1] * applicant_count
 
 
+def test_draw_fills_the_slots_from_several_batches(client, moderator, event, clock, monkeypatch):
+    monkeypatch.setattr("sniffwell.trials.draw.ELIGIBILITY_BATCH_SIZE", 1)
+    create_applicants(client, event, 3)
+    clock.now = ANNOUNCE_AT
+
+    post_draw(moderator, event)
+
+    assert count_statuses(moderator, event) == {"selected": 2, "notSelected": 1}
+
+
 def test_second_draw_is_refused_and_keeps_the_winners(client, moderator, event, clock):
     create_applicants(client, event, 6)
     clock.now = APPLY_UNTIL + timedelta.resolution
