@@ -7,7 +7,7 @@ from tests.support.responses import get_body, get_error
 
 
 @pytest.fixture
-def notifications(session, clock, member):
+def unread_notifications(session, clock, member):
     user = lock_user(session, int(member.id))
     for title in ("First", "Second"):
         notify_user(
@@ -21,27 +21,30 @@ def get_unread_count(member):
     return get_body(member.get("/notifications/unread-count"))["unreadCount"]
 
 
-def test_inbox_lists_newest_first(notifications):
-    assert [notification["subjectTitle"] for notification in notifications] == ["Second", "First"]
+def test_inbox_lists_newest_first(unread_notifications):
+    assert [notification["subjectTitle"] for notification in unread_notifications] == [
+        "Second",
+        "First",
+    ]
 
 
-def test_inbox_is_private(notifications, other_member):
+def test_inbox_is_private(unread_notifications, other_member):
     assert get_body(other_member.get("/notifications"))["items"] == []
 
 
-def test_marking_one_read_leaves_the_other_unread(notifications, member):
-    member.post(f"/notifications/{notifications[0]['id']}/read")
+def test_marking_one_read_leaves_the_other_unread(unread_notifications, member):
+    member.post(f"/notifications/{unread_notifications[0]['id']}/read")
 
     assert get_unread_count(member) == 1
 
 
-def test_marking_all_read_clears_unread_count(notifications, member):
+def test_marking_all_read_clears_unread_count(unread_notifications, member):
     member.post("/notifications/read")
 
     assert get_unread_count(member) == 0
 
 
-def test_notification_of_another_member_cannot_be_marked(notifications, other_member):
-    response = other_member.post(f"/notifications/{notifications[0]['id']}/read")
+def test_notification_of_another_member_cannot_be_marked(unread_notifications, other_member):
+    response = other_member.post(f"/notifications/{unread_notifications[0]['id']}/read")
 
     assert get_error(response) == (404, "NOT_FOUND")

@@ -7,7 +7,7 @@ from tests.support.reviews import create_review_by_new_member
 
 
 @pytest.fixture
-def beagle(member):
+def own_beagle(member):
     return create_pet(member, breed="Beagle", avoidedAllergens=["chicken"])
 
 
@@ -30,10 +30,10 @@ def get_ranking(viewer, **parameters):
     return recommendations["segment"], [item["name"] for item in recommendations["items"]]
 
 
-def test_score_is_average_times_natural_logarithm_of_count_plus_one(client, member, beagle):
+def test_score_is_average_times_natural_logarithm_of_count_plus_one(client, member, own_beagle):
     create_rated_product(client, "Stew", [5, 4])
 
-    [item] = get_recommendations(member, petId=beagle["id"])["items"]
+    [item] = get_recommendations(member, petId=own_beagle["id"])["items"]
 
     assert item["segmentRating"] == {
         "avgRating": 4.5,
@@ -42,12 +42,12 @@ def test_score_is_average_times_natural_logarithm_of_count_plus_one(client, memb
     }
 
 
-def test_products_are_ranked_by_score(client, member, beagle):
+def test_products_are_ranked_by_score(client, member, own_beagle):
     create_rated_product(client, "Three fours", [4, 4, 4])
     create_rated_product(client, "Two threes", [3, 3])
     create_rated_product(client, "Two fives", [5, 5])
 
-    ranking = get_ranking(member, petId=beagle["id"], segment="breed")
+    ranking = get_ranking(member, petId=own_beagle["id"], segment="breed")
 
     assert ranking == ("breed", ["Three fours", "Two fives", "Two threes"])
 
@@ -61,42 +61,45 @@ def test_products_are_ranked_by_score(client, member, beagle):
         pytest.param([5, 5], {"pet_overrides": {"breed": "Maltese"}}, id="other breed"),
     ],
 )
-def test_unqualified_product_is_left_out(client, member, beagle, ratings, overrides):
+def test_unqualified_product_is_left_out(client, member, own_beagle, ratings, overrides):
     create_rated_product(client, "Qualified", [4, 4])
     create_rated_product(client, "Unqualified", ratings, **overrides)
 
-    assert get_ranking(member, petId=beagle["id"], segment="breed") == ("breed", ["Qualified"])
+    assert get_ranking(member, petId=own_beagle["id"], segment="breed") == ("breed", ["Qualified"])
 
 
-def test_category_filter_limits_ranking(client, member, beagle):
+def test_category_filter_limits_ranking(client, member, own_beagle):
     create_rated_product(client, "Stew", [5, 5])
     create_rated_product(client, "Biscuit", [4, 4], category="snack")
 
-    assert get_ranking(member, petId=beagle["id"], category="snack") == ("breed", ["Biscuit"])
+    assert get_ranking(member, petId=own_beagle["id"], category="snack") == ("breed", ["Biscuit"])
 
 
-def test_age_group_counts_only_same_age_group_and_species(client, member, beagle):
+def test_age_group_counts_only_same_age_group_and_species(client, member, own_beagle):
     create_rated_product(client, "By adult dogs", [4, 4], {"breed": "Maltese"})
     create_rated_product(client, "By senior dogs", [5, 5], {"birthDate": "2015-01-01"})
     create_rated_product(client, "By adult cats", [5, 5], {"species": "cat"}, species="both")
 
-    ranking = get_ranking(member, petId=beagle["id"], segment="ageGroup")
+    ranking = get_ranking(member, petId=own_beagle["id"], segment="ageGroup")
 
     assert ranking == ("ageGroup", ["By adult dogs"])
 
 
-def test_default_segment_is_age_group_when_breed_has_no_ranking(client, member, beagle):
+def test_default_segment_is_age_group_when_breed_has_no_ranking(client, member, own_beagle):
     create_rated_product(client, "Stew", [4, 4], {"breed": "Maltese"})
 
-    assert get_ranking(member, petId=beagle["id"]) == ("ageGroup", ["Stew"])
+    assert get_ranking(member, petId=own_beagle["id"]) == ("ageGroup", ["Stew"])
 
 
-def test_empty_segment_falls_back_to_top_products_without_allergens(client, member, beagle):
+def test_empty_segment_falls_back_to_top_products_without_allergens(client, member, own_beagle):
     create_rated_product(client, "Rated", [5])
     create_rated_product(client, "Unrated", [])
     create_rated_product(client, "With chicken", [5], rawMaterials=["Chicken"])
 
-    assert get_ranking(member, petId=beagle["id"], segment="breed") == (None, ["Rated", "Unrated"])
+    assert get_ranking(member, petId=own_beagle["id"], segment="breed") == (
+        None,
+        ["Rated", "Unrated"],
+    )
 
 
 def test_guest_sees_top_products_of_species(client):
@@ -110,13 +113,13 @@ def test_request_needs_pet_or_species(client):
     assert get_error(client.get("/recommendations")) == (422, "VALIDATION_FAILED")
 
 
-def test_guest_cannot_use_pet(client, beagle):
-    response = client.get("/recommendations", params={"petId": beagle["id"]})
+def test_guest_cannot_use_pet(client, own_beagle):
+    response = client.get("/recommendations", params={"petId": own_beagle["id"]})
 
     assert get_error(response) == (401, "UNAUTHENTICATED")
 
 
-def test_pet_of_other_member_is_not_found(other_member, beagle):
-    response = other_member.get("/recommendations", params={"petId": beagle["id"]})
+def test_pet_of_other_member_is_not_found(other_member, own_beagle):
+    response = other_member.get("/recommendations", params={"petId": own_beagle["id"]})
 
     assert get_error(response) == (404, "NOT_FOUND")
