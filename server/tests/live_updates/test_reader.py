@@ -4,7 +4,6 @@ from sqlalchemy import select
 from sniffwell.live_updates.jobs import delete_expired_live_updates
 from sniffwell.live_updates.models import LiveUpdate, LiveUpdateType
 from sniffwell.live_updates.reader import LiveUpdateReader
-from sniffwell.live_updates.service import publish_live_update
 from tests.support.live_updates import publish_topics
 
 
@@ -18,7 +17,7 @@ def read_topics(session, clock):
 def open_transaction(database, clock):
     """A transaction that holds an id for an update of post 1 and has not committed."""
     with database.create_session() as session:
-        publish_live_update(session, clock, LiveUpdateType.POST, 1)
+        session.add(LiveUpdate(type=LiveUpdateType.POST, subject_id=1, created_at=clock.get_now()))
         session.flush()
         yield session
 
