@@ -1,5 +1,6 @@
 import { type InitialState, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -15,21 +16,31 @@ import { RecoveryScreen } from '@/screens/error-reports/recovery-screen';
 import { linking } from './linking';
 import { RootStack } from './root-stack';
 
+const HOME_STATE: InitialState = { routes: [{ name: 'Tabs' }] };
+
 export function NavigationRoot({ initialState }: { initialState?: InitialState }) {
   const theme = useNavigationTheme();
+  // A restart replaces the container, which would otherwise reopen the link that failed.
+  const [restartCount, setRestartCount] = useState(0);
+  const recoveryScreen = (
+    <UiProvider>
+      <RecoveryScreen onRestart={() => setRestartCount(restartCount + 1)} />
+    </UiProvider>
+  );
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <QueryClientProvider client={queryClient}>
             <NavigationContainer
+              key={restartCount}
               ref={navigationRef}
               theme={theme}
               linking={linking}
-              initialState={initialState}
+              initialState={restartCount > 0 ? HOME_STATE : initialState}
             >
               {/* Outside UiProvider, which renders the content of sheets and dialogs. */}
-              <ErrorBoundary renderFallback={renderRecoveryScreen}>
+              <ErrorBoundary fallback={recoveryScreen}>
                 <UiProvider>
                   <RootStack />
                 </UiProvider>
@@ -39,13 +50,5 @@ export function NavigationRoot({ initialState }: { initialState?: InitialState }
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
-  );
-}
-
-function renderRecoveryScreen(resetBoundary: () => void) {
-  return (
-    <UiProvider>
-      <RecoveryScreen onRestart={resetBoundary} />
-    </UiProvider>
   );
 }

@@ -4,7 +4,7 @@ import { reportError } from '@/lib/error-reports/report-error';
 
 interface ErrorBoundaryProps {
   children: ReactNode;
-  renderFallback: (resetBoundary: () => void) => ReactNode;
+  fallback: ReactNode;
 }
 
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
@@ -19,7 +19,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
   }
 
   override render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return this.props.renderFallback(() => this.setState({ hasError: false }));
+    return this.state.hasError ? this.props.fallback : this.props.children;
   }
 }
