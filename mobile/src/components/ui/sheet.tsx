@@ -45,7 +45,7 @@ export function Sheet({ isVisible, onClose, title, children, isTall = false }: S
   const navigation = use(NavigationContext);
   const isOpen = useIsFocused() && isVisible;
   const modalRef = useRef<BottomSheetModal>(null);
-  // `dismiss` on a modal that is not presented blocks its next `present`.
+  const contentRef = useRef<View>(null);
   const isPresented = useRef(false);
 
   // A layout effect dismisses before the portal updates, so the content stays during the exit.
@@ -53,8 +53,10 @@ export function Sheet({ isVisible, onClose, title, children, isTall = false }: S
     if (isOpen === isPresented.current) return;
     isPresented.current = isOpen;
     Keyboard.dismiss();
+    // The content mounts a frame after `present`, and an earlier `dismiss` blocks every later
+    // `present`. In that case `handleChange` dismisses the modal.
     if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
+    else if (contentRef.current) modalRef.current?.dismiss();
   }, [isOpen]);
 
   useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
@@ -68,6 +70,10 @@ export function Sheet({ isVisible, onClose, title, children, isTall = false }: S
     return () => subscription.remove();
   }, [isOpen, onClose]);
 
+  function handleChange(index: number): void {
+    if (index >= 0 && !isPresented.current) modalRef.current?.dismiss();
+  }
+
   function handleDismiss(): void {
     if (!isPresented.current) return;
     isPresented.current = false;
@@ -76,6 +82,7 @@ export function Sheet({ isVisible, onClose, title, children, isTall = false }: S
 
   const content = (
     <View
+      ref={contentRef}
       role="dialog"
       aria-modal
       aria-label={title}
@@ -106,6 +113,7 @@ export function Sheet({ isVisible, onClose, title, children, isTall = false }: S
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={handleChange}
       onDismiss={handleDismiss}
       stackBehavior="push"
       enableDynamicSizing={!isTall}
