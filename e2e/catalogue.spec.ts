@@ -1,7 +1,9 @@
 import { goOffline, waitUntilCached } from './support/device';
 import { expect, test } from './support/fixtures';
-import { createPet } from './support/members';
+import { createPet, generateEmail } from './support/members';
 import { getProductCards, PRODUCT_IDS, searchCatalogue } from './support/products';
+import { submitAdultBeagle } from './support/reviews';
+import { signInWithCode } from './support/sign-in';
 
 test('search ignores word order, accents and apostrophes', async ({ page }) => {
   await page.goto('/products');
@@ -63,6 +65,18 @@ test('the allergen filter leaves out a product that the pet avoids', async ({ pa
   await page.getByRole('button', { name: 'Apply' }).click();
 
   await expect(page.getByText('0 products', { exact: true })).toBeVisible();
+});
+
+test('a guest who adds a pet from the filters returns to them after sign-up', async ({ page }) => {
+  await page.goto('/products');
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('button', { name: 'Add your pet' }).click();
+
+  await signInWithCode(page, generateEmail());
+  await page.getByRole('button', { name: 'Skip for now' }).click();
+  await submitAdultBeagle(page, 'Rex');
+
+  await expect(page.getByRole('button', { name: 'Add what Rex avoids' })).toBeVisible();
 });
 
 test('a viewed product opens from the catalogue after an offline restart', async ({ page }) => {

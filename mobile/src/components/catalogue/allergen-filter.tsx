@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { PetSwitcher } from '@/components/products/pet-switcher';
 import { Checkbox } from '@/components/ui/checkbox';
 import { MenuRow } from '@/components/ui/menu-row';
-import { runWriteAction } from '@/lib/auth/write-action';
+import { useOpenPetForm } from '@/lib/pets/use-open-pet-form';
 import { useSelectedPet } from '@/lib/pets/use-selected-pet';
 import { formatAllergenList } from '@/lib/products/product-labels';
 
@@ -17,12 +16,8 @@ interface AllergenFilterProps {
 /** The option to leave out what the selected pet avoids, or the step that makes it available. */
 export function AllergenFilter({ value, onChange }: AllergenFilterProps) {
   const { t } = useTranslation('products');
-  const navigation = useNavigation();
   const pet = useSelectedPet();
-
-  function openPetForm(): void {
-    void runWriteAction(() => navigation.navigate('PetForm', { petId: pet?.id }));
-  }
+  const openPetForm = useOpenPetForm({ petId: pet?.id });
 
   return (
     <>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import { RowLabel } from '@/components/ui/row-label';
 import { Skeleton } from '@/components/ui/skeleton';
 import { TouchableRow } from '@/components/ui/touchable-row';
 import type { DailyPortion, PetDetail } from '@/lib/api/generated/types.gen';
-import { runWriteAction } from '@/lib/auth/write-action';
+import { useOpenPetForm } from '@/lib/pets/use-open-pet-form';
 import { useSelectedPet } from '@/lib/pets/use-selected-pet';
 import { useDailyPortion } from '@/lib/products/use-daily-portion';
 import { formatNumber } from '@/lib/text/format-number';
@@ -58,11 +57,7 @@ function PortionSummary({ portion, pet }: { portion: DailyPortion; pet: PetDetai
 
 function PetDetailsPrompt({ pet }: { pet?: PetDetail }) {
   const { t } = useTranslation('products');
-  const navigation = useNavigation();
-
-  function openPetForm(): void {
-    void runWriteAction(() => navigation.navigate('PetForm', { petId: pet?.id }));
-  }
+  const openPetForm = useOpenPetForm({ petId: pet?.id });
 
   return (
     <TouchableRow onPress={openPetForm} style={{ paddingVertical: 0 }}>
