@@ -38,7 +38,7 @@ def load_sample_data_once(dependencies: Dependencies, product_count: int) -> Non
     with dependencies.database.create_session.begin() as session:
         if session.scalar(select(User.id).limit(1)) is not None:
             return
-        print("Loading sample data...", flush=True)
+        print("Loading sample data (first start only); the API starts afterward...", flush=True)
         context = SampleContext(session, dependencies, product_count)
         for load_step in LOADING_STEPS:
             load_step(context)

@@ -64,7 +64,7 @@ export function ProductSearchList({
           <EmptyState
             icon={SearchX}
             title={t('catalogue.empty.title')}
-            message={t('picker.emptyMessage')}
+            message={t(query === '' ? 'picker.noSuggestionsMessage' : 'picker.emptyMessage')}
           />
         }
       />

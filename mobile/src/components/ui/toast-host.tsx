@@ -13,8 +13,8 @@ import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 
-/** Keeps a toast above the tab bar or a pinned bottom bar. */
-const BOTTOM_BAR_CLEARANCE = 84;
+/** Keeps a toast above a pinned bottom bar, or the tab bar and a floating button. */
+const BOTTOM_CONTROLS_CLEARANCE = 128;
 
 const TOAST_CONFIG: ToastConfig = {
   success: ({ text1 }) => <ToastMessage icon={CircleCheck} message={text1} />,
@@ -33,7 +33,7 @@ export function ToastHost() {
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
-        bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
+        bottomOffset={insets.bottom + BOTTOM_CONTROLS_CLEARANCE}
         avoidKeyboard={false}
         swipeable={false}
       />
