@@ -42,7 +42,7 @@ test('my page and pet form', async ({ page, signIn }) => {
 test('profile and settings', async ({ page, signIn }) => {
   await signIn(MEMBER_EMAIL);
   await denyPhotoAccess(page);
-  for (const path of ['settings', 'licenses', 'delete-account', 'profile-form']) {
+  for (const path of ['settings', 'delete-account', 'profile-form']) {
     await page.goto(`/${path}`);
     await captureScreen(page, path);
   }
@@ -50,4 +50,12 @@ test('profile and settings', async ({ page, signIn }) => {
   await page.getByRole('button', { name: 'Take a photo' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'profile-form-camera-denied');
+});
+
+test('licenses', async ({ page }) => {
+  await page.goto('/licenses');
+  await captureScreen(page, 'licenses');
+  await page.getByRole('button', { name: 'fluent-emoji-3d' }).click();
+  await expect(page.getByText('Microsoft Corporation')).toBeInViewport();
+  await captureScreen(page, 'license-text');
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { BORDER_WIDTH, MIN_HEIGHT, SPACING } from '@/constants/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/constants/typography';
 import { createStyles } from '@/hooks/create-styles';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useTheme } from '@/hooks/use-theme';
 import { playSelectionHaptic } from '@/lib/feedback/haptics';
 
@@ -16,6 +17,8 @@ const ICON_SIZE = 24;
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  // Smaller than `caption`, so that five labels stay apart.
+  const fontSize = useIsNarrowScreen() ? 10 : 11;
 
   function renderTab(route: (typeof state.routes)[number], index: number) {
     const options = descriptors[route.key]?.options;
@@ -49,7 +52,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          style={styles.label}
+          style={{ fontSize }}
         >
           {options?.title}
         </Text>
@@ -71,8 +74,6 @@ const useStyles = createStyles((colors) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.background,
   },
-  // One point below `caption`, so that five labels stay apart on a 320 dp screen.
-  label: { fontSize: 11 },
   tab: {
     flex: 1,
     alignItems: 'center',
