@@ -14,6 +14,9 @@ import {
 
 const SERVER_START_TIMEOUT_MS = 600_000;
 
+// The headless shell comes first: it builds no browser window, so a test takes much less CPU time.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 const SCREENSHOT_VARIANTS = {
   light: {},
   dark: { colorScheme: 'dark' },
@@ -23,9 +26,10 @@ const SCREENSHOT_VARIANTS = {
 function findChromiumPath(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const chromiumPath = ['chromium', 'chromium-browser', 'google-chrome']
-    .flatMap((name) => directories.map((directory) => path.join(directory, name)))
-    .find(existsSync);
+  const candidatePaths = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const chromiumPath = candidatePaths.find(existsSync);
   if (!chromiumPath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
   return chromiumPath;
 }

@@ -1,7 +1,7 @@
 const iosConfig = require('./jest.config');
 
 const babelOptions = {
-  // Unlike the default preset, this one has no fallback for a project without a Babel config.
+  // No lazy imports, so that this run evaluates modules in the same order as a phone.
   presets: ['babel-preset-expo'],
   caller: { name: 'metro', bundler: 'jest', platform: 'android' },
 };
