@@ -64,6 +64,7 @@ class RowParser:
 
     def parse_row(self, row: SourceRow) -> ProductRow:
         self._check_structure(row)
+        self._report_uncalculated_formulas(row)
         for field in ("name", "brand"):
             if "\n" in (self._parse_cell(row, field, str) or ""):
                 self._add_warning(row, field, "joined several lines; check for an unclosed quote")
@@ -94,6 +95,12 @@ class RowParser:
         if cell_count > column_count:
             raise RowError(None, f"{counts}; quote values that contain the delimiter")
         self._report.add_warning(row.number, None, f"{counts}; the last columns are read as blank")
+
+    def _report_uncalculated_formulas(self, row: SourceRow) -> None:
+        cause = "read a formula without a saved result as blank; recalculate and save the workbook"
+        for field, index in self._header.column_indexes.items():
+            if index in row.uncalculated_formula_indexes:
+                self._add_warning(row, field, cause)
 
     def _parse_cell(
         self, row: SourceRow, field: str, parse_text: Callable[[str], ValueT]

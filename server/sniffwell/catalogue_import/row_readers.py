@@ -2,7 +2,7 @@
 
 import csv
 import re
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import closing
 from dataclasses import dataclass
 from decimal import Decimal
@@ -10,6 +10,8 @@ from itertools import count
 from pathlib import Path
 
 from openpyxl import load_workbook
+from openpyxl.cell.cell import TYPE_FORMULA, TYPE_NUMERIC
+from openpyxl.cell.read_only import EMPTY_CELL, ReadOnlyCell
 
 # In a number format, a quoted or escaped percent sign is a suffix and does not scale the value.
 _FORMAT_LITERAL_PATTERN = re.compile(r'"[^"]*"|\\.')
@@ -20,6 +22,7 @@ class SourceRow:
     number: int  # As a spreadsheet shows it: a cell with line breaks occupies one row.
     cells: list[str]
     syntax_error: str | None = None
+    uncalculated_formula_indexes: frozenset[int] = frozenset()
 
 
 def read_delimited_rows(path: Path, encoding: str, delimiter: str) -> Iterator[SourceRow]:
@@ -45,16 +48,33 @@ def list_worksheet_names(path: Path) -> list[str]:
 
 
 def read_worksheet_rows(path: Path, worksheet_name: str) -> Iterator[SourceRow]:
+    # openpyxl reads either results or formulas, so a second reader advances on demand.
+    formula_rows = _iterate_cell_rows(path, worksheet_name, data_only=False)
+    for row_number, cells in _iterate_cell_rows(path, worksheet_name, data_only=True):
+        indexes = [index for index, cell in enumerate(cells) if _is_stored_without_value(cell)]
+        if indexes:
+            formula_cells = next(row for number, row in formula_rows if number == row_number)
+            indexes = [index for index in indexes if formula_cells[index].data_type == TYPE_FORMULA]
+        texts = [_format_cell(cell.value, cell.number_format) for cell in cells]
+        yield SourceRow(row_number, texts, uncalculated_formula_indexes=frozenset(indexes))
+
+
+def _iterate_cell_rows(
+    path: Path, worksheet_name: str, *, data_only: bool
+) -> Iterator[tuple[int, Sequence[ReadOnlyCell]]]:
     with (
         path.open("rb") as file,
-        closing(load_workbook(file, read_only=True, data_only=True)) as workbook,
+        closing(load_workbook(file, read_only=True, data_only=data_only)) as workbook,
     ):
         worksheet = workbook[worksheet_name]
         # Some programs store wrong dimensions, which would truncate the rows.
         worksheet.reset_dimensions()
-        for row_number, cells in enumerate(worksheet.iter_rows(), start=1):
-            texts = [_format_cell(cell.value, cell.number_format) for cell in cells]
-            yield SourceRow(row_number, texts)
+        yield from enumerate(worksheet.iter_rows(), start=1)
+
+
+def _is_stored_without_value(cell: ReadOnlyCell) -> bool:
+    """A formula whose saved result is "" also has value None, but a string data_type."""
+    return cell is not EMPTY_CELL and cell.value is None and cell.data_type == TYPE_NUMERIC
 
 
 def _format_cell(value: object, number_format: str) -> str:

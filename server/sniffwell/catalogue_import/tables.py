@@ -114,5 +114,5 @@ def _read_data_rows(read_rows: RowReader, header_row: SourceRow) -> Iterator[Sou
                 f"row {row.number} is a header that differs from row {header_row.number}; "
                 "save each table in its own file"
             )
-        if row.syntax_error or any(row.cells):
+        if row.syntax_error or row.uncalculated_formula_indexes or any(row.cells):
             yield row
