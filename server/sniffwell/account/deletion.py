@@ -15,9 +15,9 @@ from sniffwell.pets.service import delete_pets
 from sniffwell.points.ledger import void_points
 from sniffwell.products.saved_products import delete_saved_products
 from sniffwell.reports.account_deletion import erase_report_data, list_reported_author_ids
-from sniffwell.reviews.account_deletion import clear_review_photos, delete_reviews
+from sniffwell.reviews.account_deletion import erase_review_data
 from sniffwell.suspensions.service import erase_suspension_data
-from sniffwell.trials.applications import erase_trial_applications
+from sniffwell.trials.account_deletion import erase_trial_data
 from sniffwell.users.service import anonymize_user, lock_users
 
 
@@ -27,10 +27,8 @@ def delete_account(
     """Erase the member's personal data. delete_content also deletes reviews, posts and comments."""
     user = lock_users(session, [user_id, *list_reported_author_ids(session, user_id)])[user_id]
     erase_report_data(session, clock, user.id, delete_content=delete_content)
-    erase_trial_applications(session, user.id)
-    if delete_content:
-        delete_reviews(session, user.id)
-    clear_review_photos(session, user.id)
+    erase_trial_data(session, user.id)
+    erase_review_data(session, user.id, delete_content=delete_content)
     erase_community_data(session, clock, user.id, delete_content=delete_content)
     delete_catalogue_requests(session, clock, user.id)
     delete_inquiries(session, clock, user.id)

@@ -8,11 +8,13 @@ from sniffwell.reviews.aggregates import remove_from_aggregates
 from sniffwell.reviews.models import Review
 
 
-def clear_review_photos(session: Session, author_id: int) -> None:
+def erase_review_data(session: Session, author_id: int, *, delete_content: bool) -> None:
+    if delete_content:
+        _delete_reviews(session, author_id)
     session.execute(update(Review).where(Review.author_id == author_id).values(photo_urls=[]))
 
 
-def delete_reviews(session: Session, author_id: int) -> None:
+def _delete_reviews(session: Session, author_id: int) -> None:
     is_own_review = Review.author_id == author_id
     reviews = session.scalars(select(Review).where(is_own_review)).all()
     products = lock_products(session, [review.product_id for review in reviews])

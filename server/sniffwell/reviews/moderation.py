@@ -9,6 +9,7 @@ from sniffwell.points.models import PointReason
 from sniffwell.products.service import lock_product
 from sniffwell.reviews.aggregates import add_to_aggregates, remove_from_aggregates
 from sniffwell.reviews.models import Review
+from sniffwell.trials.eligibility import exclude_from_product_trials
 from sniffwell.trials.review_obligations import reopen_trial_application
 from sniffwell.users.models import User
 
@@ -22,6 +23,7 @@ def hide_review(
         reverse_points(session, clock, author, PointReason.REVIEW, review.id)
     if reason is HiddenReason.VIOLATION:
         reopen_trial_application(session, author.id, product.id)
+        exclude_from_product_trials(session, author.id, product.id)
     review.status = ContentStatus.HIDDEN
     review.hidden_reason = reason
 

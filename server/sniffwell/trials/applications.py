@@ -2,7 +2,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session, joinedload, selectinload
 
 from sniffwell.core.clock import Clock
-from sniffwell.core.database import lock_row, lock_rows
+from sniffwell.core.database import lock_row
 from sniffwell.core.error_codes import ErrorCode
 from sniffwell.core.errors import ApiError, NotFoundError
 from sniffwell.core.pagination import fetch_page
@@ -67,19 +67,7 @@ def withdraw_application(session: Session, clock: Clock, user_id: int, event_id:
     if has_deadline_passed(clock, event):
         raise IneligibleError(event.id, IneligibilityReason.CLOSED)
     if application := find_application(session, user_id, event.id):
-        _delete_application(session, event, application)
-
-
-def erase_trial_applications(session: Session, user_id: int) -> None:
-    """Delete the locked user's applications. One that a review refers to is anonymized instead."""
-    applications = session.scalars(select(TrialApplication).filter_by(user_id=user_id)).all()
-    events = lock_rows(session, TrialEvent, [application.event_id for application in applications])
-    for application in applications:
-        if application.reviewed_at is None:
-            _delete_application(session, events[application.event_id], application)
-        else:
-            application.message = application.delivery_address = None
-    session.flush()
+        delete_application(session, event, application)
 
 
 def list_own_applications(
@@ -142,7 +130,7 @@ def get_member_status(session: Session, clock: Clock, user_id: int) -> TrialMemb
     )
 
 
-def _delete_application(session: Session, event: TrialEvent, application: TrialApplication) -> None:
+def delete_application(session: Session, event: TrialEvent, application: TrialApplication) -> None:
     session.delete(application)
     # After the draw, applicant_count records how many took part in it.
     if event.drawn_at is None:

@@ -13,7 +13,7 @@ from sniffwell.core.database import lock_row
 from sniffwell.core.error_codes import ErrorCode
 from sniffwell.core.errors import ApiError
 from sniffwell.trials.audit import record_event_action
-from sniffwell.trials.eligibility import find_member_ineligibility_reason, list_barred_user_ids
+from sniffwell.trials.eligibility import find_member_ineligibility_reason, get_sanctions_by_user_id
 from sniffwell.trials.errors import TrialStatusError
 from sniffwell.trials.models import TrialApplication, TrialEvent
 from sniffwell.trials.review_obligations import schedule_review_notifications
@@ -99,8 +99,8 @@ def _iterate_eligible_applications(
         batch_ids = application_ids[start_index : start_index + ELIGIBILITY_BATCH_SIZE]
         applications = session.scalars(statement.where(TrialApplication.id.in_(batch_ids))).all()
         user_ids = [application.user_id for application in applications]
-        barred_user_ids = list_barred_user_ids(session, clock, event, user_ids)
+        sanctions = get_sanctions_by_user_id(session, clock, event, user_ids)
         for application in sorted(applications, key=lambda item: batch_ids.index(item.id)):
             pets = [application.pet] if application.pet else []
-            if not find_member_ineligibility_reason(event, application.user, pets, barred_user_ids):
+            if not find_member_ineligibility_reason(event, application.user, pets, sanctions):
                 yield application

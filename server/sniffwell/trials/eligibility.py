@@ -1,6 +1,6 @@
 """Who can apply and win, including the bar that follows a missed review."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Mapping
 from enum import StrEnum
 
 from sqlalchemy import func, or_, select
@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from sniffwell.core.clock import Clock
 from sniffwell.pets.models import Pet
-from sniffwell.trials.models import TrialApplication, TrialEvent
+from sniffwell.trials.models import TrialApplication, TrialEvent, TrialExclusion
 from sniffwell.trials.statuses import build_overdue_condition, has_deadline_passed
 from sniffwell.users.models import Role, User
 
@@ -19,6 +19,7 @@ class IneligibilityReason(StrEnum):
     CLOSED = "closed"
     STAFF = "staff"
     SUSPENDED = "suspended"
+    REVIEW_REMOVED = "reviewRemoved"
     BARRED = "barred"
     NO_MATCHING_PET = "noMatchingPet"
 
@@ -31,26 +32,47 @@ def find_ineligibility_reason(
         return IneligibilityReason.CLOSED
     if user is None:
         return None
-    barred_user_ids = list_barred_user_ids(session, clock, event, [user.id])
-    return find_member_ineligibility_reason(event, user, pets, barred_user_ids)
+    sanctions = get_sanctions_by_user_id(session, clock, event, [user.id])
+    return find_member_ineligibility_reason(event, user, pets, sanctions)
 
 
 def find_member_ineligibility_reason(
-    event: TrialEvent, user: User, pets: Iterable[Pet], barred_user_ids: Collection[int]
+    event: TrialEvent, user: User, pets: Iterable[Pet], sanctions: Mapping[int, IneligibilityReason]
 ) -> IneligibilityReason | None:
     """Apply the rules that hold both for an application and for the draw."""
     if user.role is Role.MODERATOR:
         return IneligibilityReason.STAFF
     if user.suspended:
         return IneligibilityReason.SUSPENDED
-    if user.id in barred_user_ids:
-        return IneligibilityReason.BARRED
+    if user.id in sanctions:
+        return sanctions[user.id]
     if not any(pet.species in event.product.species.pet_species for pet in pets):
         return IneligibilityReason.NO_MATCHING_PET
     return None
 
 
-def list_barred_user_ids(
+def get_sanctions_by_user_id(
+    session: Session, clock: Clock, event: TrialEvent, user_ids: Collection[int]
+) -> dict[int, IneligibilityReason]:
+    """Return the reason for each of user_ids whom a missed or removed review keeps from event."""
+    barred_user_ids = _list_barred_user_ids(session, clock, event, user_ids)
+    excluded_user_ids = session.scalars(
+        select(TrialExclusion.user_id).where(
+            TrialExclusion.user_id.in_(user_ids), TrialExclusion.product_id == event.product_id
+        )
+    )
+    return {
+        **dict.fromkeys(barred_user_ids, IneligibilityReason.BARRED),
+        **dict.fromkeys(excluded_user_ids, IneligibilityReason.REVIEW_REMOVED),
+    }
+
+
+def exclude_from_product_trials(session: Session, user_id: int, product_id: int) -> None:
+    """Make the locked user ineligible for every trial of the product. A repeat changes nothing."""
+    session.merge(TrialExclusion(user_id=user_id, product_id=product_id))
+
+
+def _list_barred_user_ids(
     session: Session, clock: Clock, event: TrialEvent, user_ids: Collection[int]
 ) -> set[int]:
     """Return those of user_ids for whom event is among the next events after a missed due date."""

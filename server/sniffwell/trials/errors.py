@@ -6,6 +6,7 @@ _ERROR_CODE_BY_REASON = {
     IneligibilityReason.CLOSED: ErrorCode.APPLICATION_CLOSED,
     IneligibilityReason.STAFF: ErrorCode.FORBIDDEN,
     IneligibilityReason.SUSPENDED: ErrorCode.ACCOUNT_SUSPENDED,
+    IneligibilityReason.REVIEW_REMOVED: ErrorCode.REVIEW_REMOVED,
     IneligibilityReason.BARRED: ErrorCode.TRIAL_BARRED,
     IneligibilityReason.NO_MATCHING_PET: ErrorCode.SPECIES_MISMATCH,
 }

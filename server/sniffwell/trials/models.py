@@ -94,3 +94,12 @@ class DeliveryAddress(Base):
     phone_number: Mapped[str | None] = mapped_column(String(MAX_PHONE_NUMBER_LENGTH))
 
     application: Mapped[TrialApplication] = relationship(back_populates="delivery_address")
+
+
+class TrialExclusion(Base):
+    """The user's review of the product was removed as a violation and cannot be replaced."""
+
+    __tablename__ = "trial_exclusions"
+
+    user_id: Mapped[int] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    product_id: Mapped[int] = mapped_column(ForeignKey("products.id"), primary_key=True, index=True)

@@ -27,6 +27,7 @@ DELETED_REFERENCES = {
     "pets.owner_id",
     "saved_products.user_id",
     "suspensions.user_id",
+    "trial_exclusions.user_id",
     "uploads.owner_id",
 }
 CONDITIONALLY_DELETED_REFERENCES = {

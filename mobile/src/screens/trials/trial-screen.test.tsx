@@ -42,6 +42,7 @@ describe('TrialScreen', () => {
     ['staff', 'Sniffwell staff can’t apply for trials.'],
     ['suspended', 'You can’t apply while your account is suspended.'],
     ['barred', 'You missed a trial review, so you’re sitting out 3 more trials.'],
+    ['reviewRemoved', 'Your review of this product was removed, so you can’t join its trials.'],
     ['noMatchingPet', 'This trial is for dogs.'],
   ] as const)(
     'disables Apply and explains the reason %s',
