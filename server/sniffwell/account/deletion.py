@@ -16,7 +16,7 @@ from sniffwell.points.ledger import void_points
 from sniffwell.products.saved_products import delete_saved_products
 from sniffwell.reports.account_deletion import erase_report_data, list_reported_author_ids
 from sniffwell.reviews.account_deletion import erase_review_data
-from sniffwell.suspensions.service import erase_suspension_data
+from sniffwell.suspensions.account_deletion import erase_suspension_data
 from sniffwell.trials.account_deletion import erase_trial_data
 from sniffwell.users.service import anonymize_user, lock_users
 

@@ -4,17 +4,11 @@ from typing import Annotated
 
 from fastapi import APIRouter, Header, Response
 
-from sniffwell.auth.dependencies import CurrentModerator
-from sniffwell.core.dependencies import AppClock, RequestSession
-from sniffwell.core.schemas import Id
+from sniffwell.core.dependencies import RequestSession
 from sniffwell.dictionary import service
 from sniffwell.dictionary.schemas import (
-    DictionaryEntryDetail,
-    DictionaryEntryFields,
     DictionaryEntryList,
-    DictionaryEntryUpdate,
 )
-from sniffwell.idempotency.dependencies import ResponseRecorder
 
 router = APIRouter(tags=["dictionary"])
 
@@ -32,31 +26,3 @@ def list_dictionary_entries(
     if etag in if_none_match:
         return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
     return Response(body, headers=headers, media_type="application/json")
-
-
-@router.post("/moderator/dictionary", status_code=HTTPStatus.CREATED)
-def create_dictionary_entry(
-    body: DictionaryEntryFields,
-    moderator: CurrentModerator,
-    session: RequestSession,
-    clock: AppClock,
-    record_response: ResponseRecorder,
-) -> DictionaryEntryDetail:
-    entry = service.create_entry(session, clock, moderator.id, body)
-    response = DictionaryEntryDetail.model_validate(entry)
-    record_response(response)
-    session.commit()
-    return response
-
-
-@router.put("/moderator/dictionary/{id}")
-def update_dictionary_entry(
-    id: Id,
-    body: DictionaryEntryUpdate,
-    moderator: CurrentModerator,
-    session: RequestSession,
-    clock: AppClock,
-) -> DictionaryEntryDetail:
-    entry = service.update_entry(session, clock, moderator.id, id, body)
-    session.commit()
-    return DictionaryEntryDetail.model_validate(entry)

@@ -3,13 +3,11 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from sniffwell.auth.dependencies import CurrentModerator
 from sniffwell.core.dependencies import AppDependencies, ClientIp, RequestSession
 from sniffwell.core.hashing import calculate_keyed_hash
-from sniffwell.core.pagination import CursorParameter
 from sniffwell.core.rate_limits import RateLimit, consume_rate_limits
 from sniffwell.error_reports import service
-from sniffwell.error_reports.schemas import ErrorReportFields, ErrorReportGroupPage
+from sniffwell.error_reports.schemas import ErrorReportFields
 
 REPORT_LIMIT_PER_IP_PER_HOUR = 30
 
@@ -28,10 +26,3 @@ def create_error_report(
     consume_rate_limits(session, dependencies.clock, [limit])
     service.create_error_report(session, dependencies.clock, body)
     session.commit()
-
-
-@router.get("/moderator/error-reports")
-def list_error_report_groups(
-    moderator: CurrentModerator, session: RequestSession, cursor: CursorParameter = None
-) -> ErrorReportGroupPage:
-    return service.list_error_report_groups(session, cursor)

@@ -3,13 +3,11 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from sniffwell.auth.dependencies import CurrentModerator, CurrentUser
+from sniffwell.auth.dependencies import CurrentUser
 from sniffwell.core.dependencies import AppClock, AppDependencies, RequestSession
 from sniffwell.core.pagination import CursorPage, CursorParameter
 from sniffwell.core.schemas import Id
-from sniffwell.idempotency.dependencies import ResponseRecorder
-from sniffwell.products import editing, saved_products, service
-from sniffwell.products.fields import ProductFields, ProductUpdate
+from sniffwell.products import saved_products, service
 from sniffwell.products.nutrition_details import build_daily_portion
 from sniffwell.products.responses import build_product_detail
 from sniffwell.products.schemas import (
@@ -72,31 +70,3 @@ def save_product(id: Id, user: CurrentUser, session: RequestSession) -> None:
 def unsave_product(id: Id, user: CurrentUser, session: RequestSession) -> None:
     saved_products.unsave_product(session, user.id, id)
     session.commit()
-
-
-@router.post("/moderator/products", status_code=HTTPStatus.CREATED)
-def create_product(
-    body: ProductFields,
-    moderator: CurrentModerator,
-    session: RequestSession,
-    clock: AppClock,
-    record_response: ResponseRecorder,
-) -> ProductDetail:
-    product = editing.create_staff_product(session, clock, moderator.id, body)
-    response = build_product_detail(product)
-    record_response(response)
-    session.commit()
-    return response
-
-
-@router.put("/moderator/products/{id}")
-def update_product(
-    id: Id,
-    body: ProductUpdate,
-    moderator: CurrentModerator,
-    session: RequestSession,
-    clock: AppClock,
-) -> ProductDetail:
-    product = editing.update_staff_product(session, clock, moderator.id, id, body)
-    session.commit()
-    return build_product_detail(product)

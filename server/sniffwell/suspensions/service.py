@@ -2,7 +2,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from sniffwell.audit_log.models import AuditAction
-from sniffwell.audit_log.service import anonymize_member_entries, record_moderator_action
+from sniffwell.audit_log.service import record_moderator_action
 from sniffwell.core.clock import Clock
 from sniffwell.core.error_codes import ErrorCode
 from sniffwell.core.errors import ApiError, NotFoundError
@@ -36,11 +36,6 @@ def reinstate_member(session: Session, clock: Clock, moderator_id: int, member_i
     moderator, member = _lock_participants(session, moderator_id, member_id)
     _change_suspension(session, clock, moderator, member, reason=None)
     session.execute(delete(Suspension).filter_by(user_id=member.id))
-
-
-def erase_suspension_data(session: Session, user_id: int) -> None:
-    session.execute(delete(Suspension).filter_by(user_id=user_id))
-    anonymize_member_entries(session, user_id)
 
 
 def _lock_participants(session: Session, moderator_id: int, member_id: int) -> tuple[User, User]:

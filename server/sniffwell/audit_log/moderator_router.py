@@ -6,10 +6,10 @@ from sniffwell.auth.dependencies import CurrentModerator
 from sniffwell.core.dependencies import RequestSession
 from sniffwell.core.pagination import CursorParameter
 
-router = APIRouter(tags=["audit_log"])
+router = APIRouter(prefix="/moderator", tags=["audit_log"])
 
 
-@router.get("/moderator/audit-entries")
+@router.get("/audit-entries")
 def list_audit_entries(
     moderator: CurrentModerator, session: RequestSession, cursor: CursorParameter = None
 ) -> AuditEntryPage:

@@ -7,10 +7,10 @@ from sniffwell.inquiries.service import count_open_inquiries
 from sniffwell.moderator_console.schemas import QueueCounts
 from sniffwell.reports.queue import count_report_queue
 
-router = APIRouter(tags=["moderator_console"])
+router = APIRouter(prefix="/moderator", tags=["moderator_console"])
 
 
-@router.get("/moderator/queue-counts")
+@router.get("/queue-counts")
 def get_queue_counts(moderator: CurrentModerator, session: RequestSession) -> QueueCounts:
     return QueueCounts(
         reports=count_report_queue(session),
