@@ -3,9 +3,9 @@ from sqlalchemy.orm import Session, joinedload
 
 from sniffwell.community.models import Comment, Post
 from sniffwell.community.schemas import CommentDetail, CommentFields, CommentPage, CreatedComment
-from sniffwell.community.visibility import check_authorship, check_not_hidden, get_readable_post
+from sniffwell.community.visibility import get_readable_post
 from sniffwell.core.clock import Clock
-from sniffwell.core.content import ContentStatus
+from sniffwell.core.content import ContentStatus, check_authorship, check_not_hidden
 from sniffwell.core.database import get_row, lock_row
 from sniffwell.core.pagination import fetch_page
 from sniffwell.live_updates.models import LiveUpdateType

@@ -9,8 +9,8 @@ from sniffwell.community.schemas import (
     PostSummary,
 )
 from sniffwell.community.search import index_post, unindex_posts
-from sniffwell.community.visibility import check_authorship, check_not_hidden
 from sniffwell.core.clock import Clock
+from sniffwell.core.content import check_authorship, check_not_hidden
 from sniffwell.core.database import lock_row
 from sniffwell.live_updates.models import LiveUpdateType
 from sniffwell.live_updates.service import publish_live_update

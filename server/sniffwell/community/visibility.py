@@ -2,11 +2,10 @@
 
 from sqlalchemy.orm import Session
 
-from sniffwell.community.models import Comment, Post
+from sniffwell.community.models import Post
 from sniffwell.core.content import ContentStatus
 from sniffwell.core.database import get_row
-from sniffwell.core.error_codes import ErrorCode
-from sniffwell.core.errors import ApiError, NotFoundError
+from sniffwell.core.errors import NotFoundError
 from sniffwell.users.blocks import has_blocked_user
 from sniffwell.users.models import Role, User
 
@@ -17,21 +16,6 @@ def get_readable_post(session: Session, viewer: User | None, post_id: int) -> Po
     if not _can_read_post(session, viewer, post):
         raise NotFoundError("Post", post_id)
     return post
-
-
-def check_not_hidden(content: Post | Comment) -> None:
-    if content.status is ContentStatus.HIDDEN:
-        raise ApiError(
-            ErrorCode.CONTENT_HIDDEN, f"{type(content).__name__} id={content.id} is hidden"
-        )
-
-
-def check_authorship(content: Post | Comment, user_id: int) -> None:
-    if content.author_id != user_id:
-        raise ApiError(
-            ErrorCode.FORBIDDEN,
-            f"user_id={user_id} is not the author of {type(content).__name__} id={content.id}",
-        )
 
 
 def _can_read_post(session: Session, viewer: User | None, post: Post) -> bool:

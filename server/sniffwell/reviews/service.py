@@ -4,6 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sniffwell.core.clock import Clock
+from sniffwell.core.content import check_authorship, check_not_hidden
 from sniffwell.core.database import get_row
 from sniffwell.core.error_codes import ErrorCode
 from sniffwell.core.errors import ApiError, NotFoundError
@@ -54,7 +55,7 @@ def create_review(
 ) -> SavedReview:
     author = lock_user(session, author_id)
     if existing_review := _find_review(session, author.id, fields.product_id):
-        _check_not_hidden(existing_review)
+        check_not_hidden(existing_review)
         raise ApiError(
             ErrorCode.REVIEW_EXISTS,
             f"author_id={author.id} has already reviewed product_id={fields.product_id}",
@@ -82,7 +83,7 @@ def update_review(
 ) -> SavedReview:
     author = lock_user(session, author_id)
     review = _get_own_review(session, author.id, review_id)
-    _check_not_hidden(review)
+    check_not_hidden(review)
     review.product = lock_product(session, review.product_id)
     previous_contribution = read_contribution(review)
     _apply_fields(session, clock, review, fields)
@@ -116,19 +117,8 @@ def _get_own_review(session: Session, author_id: int, review_id: int) -> Review:
     review = get_row(session, Review, review_id)
     if review.deleted:
         raise NotFoundError("Review", review_id)
-    if review.author_id != author_id:
-        raise ApiError(
-            ErrorCode.FORBIDDEN, f"user_id={author_id} is not the author of review_id={review_id}"
-        )
+    check_authorship(review, author_id)
     return review
-
-
-def _check_not_hidden(review: Review) -> None:
-    if review.is_hidden:
-        raise ApiError(
-            ErrorCode.CONTENT_HIDDEN,
-            f"review_id={review.id} has hidden_reason={review.hidden_reason}",
-        )
 
 
 def _apply_fields(session: Session, clock: Clock, review: Review, fields: ReviewFields) -> None:
