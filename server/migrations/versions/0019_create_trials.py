@@ -41,6 +41,23 @@ def upgrade() -> None:
         op.f("ix_trial_events_product_id"), "trial_events", ["product_id"], unique=False
     )
     op.create_table(
+        "trial_exclusions",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("product_id", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_trial_exclusions_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_trial_exclusions_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "product_id", name=op.f("pk_trial_exclusions")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_trial_exclusions_product_id"), "trial_exclusions", ["product_id"], unique=False
+    )
+    op.create_table(
         "trial_applications",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("event_id", sa.BigInteger(), nullable=False),
@@ -133,4 +150,5 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("delivery_addresses")
     op.drop_table("trial_applications")
+    op.drop_table("trial_exclusions")
     op.drop_table("trial_events")

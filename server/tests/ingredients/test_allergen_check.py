@@ -173,6 +173,11 @@ def test_other_use_of_free_does_not_negate(label):
     assert get_chicken_result(label).status == "contains"
 
 
+@pytest.mark.parametrize("label", ["Chicken and wheat free", "Rice, chicken and wheat-free pasta"])
+def test_free_negates_only_the_previous_term(label):
+    assert get_chicken_result(label).status == "contains"
+
+
 def test_result_names_first_contains_match_over_earlier_generic_term():
     result = get_chicken_result("Animal fat, Chicken Meal (4%), chicken")
 
