@@ -7,6 +7,7 @@ from http import HTTPStatus
 import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
+from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError, InterfaceError, InternalError, OperationalError
 from starlette.exceptions import HTTPException
 
@@ -60,6 +61,15 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     async def handle_database_error(request: Request, error: DBAPIError) -> Response:
         logger.error("database_unavailable", cause=str(error.orig), statement=error.statement)
+        return build_error_response(ErrorCode.SERVICE_UNAVAILABLE, "database unavailable")
+
+    # Pydantic replaces an exception from a lazy relationship load with its own.
+    @app.exception_handler(ValidationError)
+    async def handle_lazy_load_error(request: Request, error: ValidationError) -> Response:
+        issue = error.errors()[0]
+        if issue["type"] != "get_attribute_error" or "(pymysql.err." not in issue["msg"]:
+            raise error
+        logger.error("database_unavailable", cause=issue["msg"])
         return build_error_response(ErrorCode.SERVICE_UNAVAILABLE, "database unavailable")
 
     # Starlette raises the exception again after this handler, and uvicorn logs it.
