@@ -53,7 +53,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromiumPath() },
+    // The headless shell's default font hinting changes text widths.
+    launchOptions: { executablePath: findChromiumPath(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'acceptance', testIgnore: 'screenshots/**' },
