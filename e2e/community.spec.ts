@@ -65,7 +65,7 @@ test('acceptance check 8: a post publishes without camera access', async ({ page
   await expect(page.getByRole('button', { name: 'No camera today' }).first()).toBeInViewport();
 });
 
-test('a draft with a photo survives a restart and publishes', async ({ page, signIn }) => {
+test('a draft with a photo is published after a restart', async ({ page, signIn }) => {
   await signIn();
   await page.goto('/post-form');
   await page.getByRole('textbox', { name: 'Title' }).fill('New bandana');

@@ -11,7 +11,7 @@ test('a dry and a wet food are compared as dry matter by default', async ({ page
   await expect(page.getByRole('group', { name: 'Protein' })).toHaveText('Protein26.7%45.5%');
 });
 
-test('the comparison survives a restart', async ({ page }) => {
+test('the comparison persists across a restart', async ({ page }) => {
   await page.goto('/compare');
 
   await expect(page.getByRole('button', { name: /^Remove / })).toHaveCount(2);

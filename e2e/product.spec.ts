@@ -75,7 +75,7 @@ test('a saved product is listed from My page', async ({ page, signIn }) => {
   await expect(getProductCards(page)).toHaveText([/Duck & Pumpkin Stew/]);
 });
 
-test('an unsaved product is gone on return to the saved list', async ({ page, signIn }) => {
+test('an unsaved product is removed from the saved list', async ({ page, signIn }) => {
   const member = await signIn();
   await member.put(`/saved-products/${PRODUCT_IDS.duckStew}`);
   await page.goto('/saved-products');

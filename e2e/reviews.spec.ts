@@ -87,7 +87,7 @@ test('a posted review earns 50 points and shows with its photo and label', async
   await expect(card.getByRole('button', { name: 'View photo 1 of 1' })).toBeVisible();
 });
 
-test('a review draft survives a restart', async ({ page, signIn }) => {
+test('a review draft persists across a restart', async ({ page, signIn }) => {
   await signIn();
   await openReviewForm(page);
   await fillReviewForm(page);

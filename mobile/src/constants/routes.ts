@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** Screens shown above the tab bar. Every tab's stack can open each of them. */
-export type TabStackParamList = {
+type TabStackParamList = {
   Home: undefined;
   Search: undefined;
   Notifications: undefined;
@@ -50,7 +50,7 @@ export interface ReviewFilters {
 }
 
 /** Screens that cover the tab bar: forms, and screens with a pinned action. */
-export type FullScreenParamList = {
+type FullScreenParamList = {
   SignIn: undefined;
   ProfileForm: undefined;
   PetForm: { petId?: string; species?: 'dog' | 'cat' } | undefined;

@@ -6,7 +6,7 @@ import type {
   ProductSummary,
 } from '@/lib/api/generated/types.gen';
 
-export const NO_NUTRIENT_VALUES = {
+const NO_NUTRIENT_VALUES = {
   protein: null,
   fat: null,
   fiber: null,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { StatRow } from '@/components/ui/stat-row';
-import { usePointSummary } from '@/lib/points/use-points';
+import { usePointSummary } from '@/lib/points/point-queries';
 import { useOwnReviewCount } from '@/lib/reviews/review-queries';
 import { formatNumber } from '@/lib/text/format-number';
 

@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/constants/spacing';
 import type { PostDetail } from '@/lib/api/generated/types.gen';
 import { formatContentTime } from '@/lib/community/format-content-time';
-import { usePostLike } from '@/lib/community/use-post-mutations';
+import { usePostLike } from '@/lib/community/post-mutations';
 import { getDisplayName } from '@/lib/text/get-display-name';
 
 // Part of the second photo stays in view, which shows that the strip scrolls.

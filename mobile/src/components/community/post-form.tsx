@@ -17,7 +17,7 @@ import {
   postFormSchema,
   type PostFormValues,
 } from '@/lib/community/form-schemas';
-import { useCreatePost, useUpdatePost } from '@/lib/community/use-post-mutations';
+import { useCreatePost, useUpdatePost } from '@/lib/community/post-mutations';
 
 interface PostFormProps {
   /** The post to edit. Without it the form creates one. */

@@ -6,7 +6,7 @@ import { Column } from '@/components/ui/layout';
 import { QueryContent } from '@/components/ui/query-content';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { PostSummary } from '@/lib/api/generated/types.gen';
-import { useRecentPosts } from '@/lib/community/use-posts';
+import { useRecentPosts } from '@/lib/community/post-queries';
 import { openTab } from '@/lib/navigation/navigation-ref';
 
 import { NoPostsState } from './no-posts-state';

@@ -14,7 +14,7 @@ import {
   buildCampaignFormValues,
   type CampaignFormOutput,
 } from '@/lib/donations/campaign-form-schema';
-import { useEndCampaign, useSaveCampaign } from '@/lib/donations/use-campaign-mutations';
+import { useEndCampaign, useSaveCampaign } from '@/lib/donations/campaign-mutations';
 import { requestConfirmation } from '@/lib/feedback/confirmation';
 import { showToast } from '@/lib/feedback/toast';
 

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { UnderlineTabs } from '@/components/ui/underline-tabs';
 import type { CampaignStatus, CampaignSummary } from '@/lib/api/generated/types.gen';
 import { zCampaignStatus } from '@/lib/api/generated/zod.gen';
-import { useCampaigns } from '@/lib/donations/use-campaigns';
+import { useCampaigns } from '@/lib/donations/campaign-queries';
 
 import { CampaignCardSkeleton } from './campaign-card-skeleton';
 import { CampaignHeading } from './campaign-heading';

@@ -7,9 +7,9 @@ import { QueryContent } from '@/components/ui/query-content';
 import { Sheet } from '@/components/ui/sheet';
 import { DONATION_STEP } from '@/constants/donations';
 import type { CampaignSummary, DonationResult, PointSummary } from '@/lib/api/generated/types.gen';
-import { useCreateDonation } from '@/lib/donations/use-campaign-mutations';
+import { useCreateDonation } from '@/lib/donations/campaign-mutations';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
-import { usePointSummary } from '@/lib/points/use-points';
+import { usePointSummary } from '@/lib/points/point-queries';
 
 import { AmountStep } from './amount-step';
 import { CampaignCardSkeleton } from './campaign-card-skeleton';

@@ -7,7 +7,7 @@ import { QueryContent } from '@/components/ui/query-content';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Touchable } from '@/components/ui/touchable';
 import type { CampaignSummary } from '@/lib/api/generated/types.gen';
-import { useCampaigns } from '@/lib/donations/use-campaigns';
+import { useCampaigns } from '@/lib/donations/campaign-queries';
 
 import { CampaignCardSkeleton } from './campaign-card-skeleton';
 import { CampaignHeading } from './campaign-heading';

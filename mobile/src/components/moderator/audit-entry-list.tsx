@@ -20,7 +20,7 @@ import {
   formatAuditAction,
   formatAuditAttribution,
   formatAuditSubject,
-} from '@/lib/moderator/audit-entry-text';
+} from '@/lib/moderator/audit-entry-labels';
 import { listFieldChanges } from '@/lib/moderator/field-changes';
 import { useAuditEntries } from '@/lib/moderator/use-audit-entries';
 

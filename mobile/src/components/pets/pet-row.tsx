@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TouchableRow } from '@/components/ui/touchable-row';
 import type { PetDetail } from '@/lib/api/generated/types.gen';
-import { formatAvoidedAllergens, formatPetSummary } from '@/lib/pets/pet-text';
+import { formatAvoidedAllergens, formatPetSummary } from '@/lib/pets/pet-labels';
 import { useWeightUnit } from '@/lib/pets/weight';
 
 import { PetAvatar } from './pet-avatar';

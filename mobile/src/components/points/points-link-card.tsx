@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { LinkCard } from '@/components/ui/link-card';
-import { usePointSummary } from '@/lib/points/use-points';
+import { usePointSummary } from '@/lib/points/point-queries';
 
 export function PointsLinkCard() {
   const { t } = useTranslation('points');

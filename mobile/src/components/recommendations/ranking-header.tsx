@@ -7,7 +7,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/spacing';
 import type { Segment } from '@/lib/api/generated/types.gen';
-import { formatSegmentName } from '@/lib/recommendations/segment-text';
+import { formatSegmentName } from '@/lib/recommendations/segment-labels';
 import { useRecommendationTarget } from '@/lib/recommendations/use-recommendations';
 
 import { AddPetCard } from './add-pet-card';

@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { QueryContent } from '@/components/ui/query-content';
 import { SectionHeader } from '@/components/ui/section-header';
 import { GUTTER, SPACING } from '@/constants/spacing';
-import { formatReason } from '@/lib/recommendations/segment-text';
+import { formatReason } from '@/lib/recommendations/segment-labels';
 import {
   useRecommendations,
   useRecommendationTarget,

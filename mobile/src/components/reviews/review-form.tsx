@@ -16,7 +16,7 @@ import type { OwnReviewStatus, ProductSummary } from '@/lib/api/generated/types.
 import { zUsagePeriod } from '@/lib/api/generated/zod.gen';
 import { showPointAward } from '@/lib/points/show-point-award';
 import {
-  buildReviewFormDefaults,
+  buildReviewFormValues,
   buildReviewFormSchema,
   MAX_BODY_LENGTH,
   MAX_PHOTO_COUNT,
@@ -43,7 +43,7 @@ export function ReviewForm({ product, status }: ReviewFormProps) {
   const { form, hasDraft, isRestored, discardDraft } = useDraftForm({
     draftKey: getReviewDraftKey(product.id),
     schema: buildReviewFormSchema(review, pets),
-    defaultValues: buildReviewFormDefaults(review, defaultPet),
+    defaultValues: buildReviewFormValues(review, defaultPet),
   });
   const usagePeriodOptions = zUsagePeriod.options.map((usagePeriod) => ({
     value: usagePeriod,

@@ -11,9 +11,9 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { DeliveryAddressFields } from '@/lib/api/generated/types.gen';
 import { showToast } from '@/lib/feedback/toast';
 import {
-  buildDeliveryAddressSchema,
-  buildDeliveryAddressValues,
-} from '@/lib/trials/delivery-address-schema';
+  buildDeliveryAddressFormSchema,
+  buildDeliveryAddressFormValues,
+} from '@/lib/trials/delivery-address-form-schema';
 import { useSaveDeliveryAddress } from '@/lib/trials/trial-mutations';
 
 import type { ApplicationProps } from './application-notice';
@@ -35,8 +35,8 @@ export function DeliveryAddressForm({
   const { t } = useTranslation('trials');
   const saveAddress = useSaveDeliveryAddress(application.id);
   const form = useForm({
-    resolver: zodResolver(buildDeliveryAddressSchema()),
-    defaultValues: buildDeliveryAddressValues(application.deliveryAddress),
+    resolver: zodResolver(buildDeliveryAddressFormSchema()),
+    defaultValues: buildDeliveryAddressFormValues(application.deliveryAddress),
   });
   const { allowExit } = useDiscardGuard(form.formState.isDirty);
 

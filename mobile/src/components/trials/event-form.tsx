@@ -13,11 +13,11 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { ModeratorTrialEvent } from '@/lib/api/generated/types.gen';
 import { showToast } from '@/lib/feedback/toast';
 import {
-  buildTrialEventSchema,
-  buildTrialEventValues,
+  buildTrialEventFormSchema,
+  buildTrialEventFormValues,
   MAX_TITLE_LENGTH,
   type TrialEventOutput,
-} from '@/lib/trials/trial-event-schema';
+} from '@/lib/trials/trial-event-form-schema';
 import { useSaveTrialEvent } from '@/lib/trials/trial-mutations';
 
 import { EventProductField } from './event-product-field';
@@ -35,13 +35,13 @@ interface EventFormProps {
 export function EventForm({ latestEvent, onSaved }: EventFormProps) {
   const { t } = useTranslation(['trials', 'common']);
   const form = useForm({
-    resolver: zodResolver(buildTrialEventSchema()),
-    defaultValues: buildTrialEventValues(latestEvent),
+    resolver: zodResolver(buildTrialEventFormSchema()),
+    defaultValues: buildTrialEventFormValues(latestEvent),
   });
   const { editedRecord: event, conflictProps } = useEditConflict(
     form,
     latestEvent,
-    buildTrialEventValues,
+    buildTrialEventFormValues,
   );
   const saveEvent = useSaveTrialEvent(event);
   const { control } = form;

@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/field';
 import { SelectButton } from '@/components/ui/select-button';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
 import { getProductFullName } from '@/lib/products/get-product-full-name';
-import type { TrialEventOutput, TrialEventValues } from '@/lib/trials/trial-event-schema';
+import type { TrialEventOutput, TrialEventValues } from '@/lib/trials/trial-event-form-schema';
 
 interface EventProductFieldProps {
   form: UseFormReturn<TrialEventValues, unknown, TrialEventOutput>;

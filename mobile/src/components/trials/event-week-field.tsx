@@ -11,7 +11,7 @@ import {
   getWeekStart,
   type TrialEventOutput,
   type TrialEventValues,
-} from '@/lib/trials/trial-event-schema';
+} from '@/lib/trials/trial-event-form-schema';
 
 const WEEK_COUNT = 8;
 

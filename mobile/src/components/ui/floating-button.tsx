@@ -15,15 +15,14 @@ interface FloatingButtonProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
-  isDisabled?: boolean;
 }
 
 /** A pill in the bottom right corner. Render it as the last child of `Screen`. */
-export function FloatingButton({ icon, label, onPress, isDisabled }: FloatingButtonProps) {
+export function FloatingButton({ icon, label, onPress }: FloatingButtonProps) {
   const styles = useStyles();
   const bottom = useBottomInset() + GUTTER;
   return (
-    <Touchable isDisabled={isDisabled} onPress={() => onPress()} style={[styles.pill, { bottom }]}>
+    <Touchable onPress={() => onPress()} style={[styles.pill, { bottom }]}>
       <Icon icon={icon} size={18} color="textOnPrimary" />
       <Text weight="semibold" color="textOnPrimary">
         {label}

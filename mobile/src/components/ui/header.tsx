@@ -42,18 +42,11 @@ interface StackHeaderProps {
   title?: string;
   /** `close` is for forms and other tasks that cover the tab bar. */
   leading?: 'back' | 'close';
-  /** Replaces the default `navigation.goBack()`. */
-  onLeadingPress?: () => void;
   actions?: ReactNode;
 }
 
 /** The header of a pushed screen. */
-export function StackHeader({
-  title,
-  leading = 'back',
-  onLeadingPress,
-  actions,
-}: StackHeaderProps) {
+export function StackHeader({ title, leading = 'back', actions }: StackHeaderProps) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -64,7 +57,7 @@ export function StackHeader({
         <IconButton
           icon={leading === 'back' ? ChevronLeft : X}
           label={t(leading)}
-          onPress={onLeadingPress ?? navigation.goBack}
+          onPress={navigation.goBack}
         />
       </Row>
       {title ? (

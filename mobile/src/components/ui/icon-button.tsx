@@ -17,7 +17,6 @@ interface IconButtonProps {
   color?: ColorName;
   isFilled?: boolean;
   hasDot?: boolean;
-  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -28,16 +27,10 @@ export function IconButton({
   color = 'textPrimary',
   isFilled,
   hasDot,
-  isDisabled,
 }: IconButtonProps) {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      isDisabled={isDisabled}
-      onPress={() => onPress()}
-      style={styles.button}
-    >
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Icon icon={icon} size={size} color={color} fillColor={isFilled ? color : undefined} />
       {hasDot && <View style={styles.dot} />}
     </Touchable>

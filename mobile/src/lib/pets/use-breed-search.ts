@@ -2,12 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 
 import { listBreedsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import type { BreedDetail, Species } from '@/lib/api/generated/types.gen';
+import { foldText } from '@/lib/text/fold-text';
 
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'’.]/g, '')
-    .toLowerCase();
+function foldBreedName(name: string): string {
+  return foldText(name).replace(/\./g, '');
 }
 
 function isNonPedigree({ name }: BreedDetail): boolean {
@@ -16,13 +14,13 @@ function isNonPedigree({ name }: BreedDetail): boolean {
 
 /** The breeds whose name contains every word of `searchText`, with the commonest choices first. */
 export function useBreedSearch(species: Species, searchText: string) {
-  const words = foldText(searchText).split(/\s+/);
+  const words = foldBreedName(searchText).split(/\s+/);
   return useQuery({
     ...listBreedsOptions({ query: { species } }),
     staleTime: Infinity,
     select: ({ items }) => ({
       items: items
-        .filter(({ name }) => words.every((word) => foldText(name).includes(word)))
+        .filter(({ name }) => words.every((word) => foldBreedName(name).includes(word)))
         .sort((first, second) => Number(isNonPedigree(second)) - Number(isNonPedigree(first))),
     }),
   });

@@ -31,7 +31,7 @@ type ReviewFormSchema = ReturnType<typeof buildReviewFormSchema>;
 export type ReviewFormInput = z.input<ReviewFormSchema>;
 export type ReviewFormValues = z.output<ReviewFormSchema>;
 
-export function buildReviewFormDefaults(
+export function buildReviewFormValues(
   review: ReviewDetail | null,
   defaultPet: PetDetail | undefined,
 ): ReviewFormInput {

@@ -54,7 +54,7 @@ describe('for a member', () => {
     expect(getCurrentRoute()?.name).toBe('MyPage');
   });
 
-  it('shows a nickname clash inline', async () => {
+  it('shows a nickname conflict inline', async () => {
     mockApiError('PUT /me', 409, 'NICKNAME_TAKEN', 'nickname');
     await pressButton(/Edit profile/);
     await fillField('Nickname', 'Robin');

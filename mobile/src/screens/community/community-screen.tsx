@@ -19,7 +19,7 @@ import type { ScreenProps } from '@/constants/routes';
 import type { Board, PostSort } from '@/lib/api/generated/types.gen';
 import { zBoard, zPostSort } from '@/lib/api/generated/zod.gen';
 import { runWriteAction } from '@/lib/auth/write-action';
-import { usePosts } from '@/lib/community/use-posts';
+import { usePosts } from '@/lib/community/post-queries';
 
 const BOARD_TABS = ['all', ...zBoard.options] as const;
 

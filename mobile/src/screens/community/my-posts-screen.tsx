@@ -5,7 +5,7 @@ import { NoPostsState } from '@/components/community/no-posts-state';
 import { PostList } from '@/components/community/post-list';
 import { StackHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
-import { useMyPosts } from '@/lib/community/use-posts';
+import { useMyPosts } from '@/lib/community/post-queries';
 
 export function MyPostsScreen() {
   const { t } = useTranslation('community');

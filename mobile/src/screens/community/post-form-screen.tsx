@@ -7,7 +7,7 @@ import { StackHeader } from '@/components/ui/header';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
-import { usePost } from '@/lib/community/use-posts';
+import { usePost } from '@/lib/community/post-queries';
 
 export function PostFormScreen({ route, navigation }: ScreenProps<'PostForm'>) {
   const { t } = useTranslation('community');

@@ -12,8 +12,8 @@ import { Screen } from '@/components/ui/screen';
 import { SkeletonRow } from '@/components/ui/skeleton';
 import type { ScreenProps } from '@/constants/routes';
 import { getErrorCode } from '@/lib/api/errors';
-import { useDeletePost } from '@/lib/community/use-post-mutations';
-import { usePost } from '@/lib/community/use-posts';
+import { useDeletePost } from '@/lib/community/post-mutations';
+import { usePost } from '@/lib/community/post-queries';
 import { useLiveUpdates } from '@/lib/live-updates/subscriptions';
 
 export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {

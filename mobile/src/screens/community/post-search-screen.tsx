@@ -11,7 +11,7 @@ import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { usePosts } from '@/lib/community/use-posts';
+import { usePosts } from '@/lib/community/post-queries';
 
 export function PostSearchScreen() {
   const { t } = useTranslation('community');

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { buildAccount } from '@/test-support/builders';
 import { buildDictionaryEntry } from '@/test-support/dictionary-builders';
+import { fillField, pressButton } from '@/test-support/form-actions';
 import { getRequests, mockApi, mockApiError } from '@/test-support/mock-api';
 import { renderScreen } from '@/test-support/render-screen';
 
@@ -20,28 +21,20 @@ async function renderForm(params?: { entryId: string }) {
   await screen.findByLabelText('Name');
 }
 
-function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function selectVerdict(groupLabel: string, name: string) {
   await userEvent.press(within(screen.getByLabelText(groupLabel)).getByRole('radio', { name }));
 }
 
 it('creates an entry from every field', async () => {
   await renderForm();
-  fillField('Name', ' Quince ');
-  fillField('Other names', 'membrillo, quince paste,');
+  await fillField('Name', ' Quince ');
+  await fillField('Other names', 'membrillo, quince paste,');
   await selectVerdict('For dogs', 'Caution');
   await selectVerdict('For cats', 'Dangerous');
-  fillField('Summary', 'Never the seeds');
-  fillField('Why', 'The seeds release cyanide.');
-  fillField('Safe amount', 'A small cooked piece.');
-  fillField('Symptoms to watch for', 'Vomiting');
+  await fillField('Summary', 'Never the seeds');
+  await fillField('Why', 'The seeds release cyanide.');
+  await fillField('Safe amount', 'A small cooked piece.');
+  await fillField('Symptoms to watch for', 'Vomiting');
   await pressButton('Picture');
   await userEvent.press(screen.getByLabelText('pear'));
 
@@ -77,7 +70,7 @@ it.each([
   ['Source link (optional)', 'example.com', /Enter a full web address/],
 ])('refuses an invalid value for %s', async (label, text, expectedMessage) => {
   await renderForm({ entryId: '1' });
-  fillField(label, text);
+  await fillField(label, text);
 
   await pressButton('Save');
 
@@ -137,7 +130,7 @@ describe('an edit conflict', () => {
     await renderForm({ entryId: '1' });
     mockApi('GET /dictionary', { items: [{ ...ENTRY, summary: 'Their summary', version: 4 }] });
     mockApiError(UPDATE_ROUTE, 409, 'EDIT_CONFLICT');
-    fillField('Summary', 'My summary');
+    await fillField('Summary', 'My summary');
     await pressButton('Save');
     await screen.findByText('Someone else changed this');
   });

@@ -7,7 +7,7 @@ import { StackHeader } from '@/components/ui/header';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
-import { useCampaign } from '@/lib/donations/use-campaigns';
+import { useCampaign } from '@/lib/donations/campaign-queries';
 
 export function CampaignFormScreen({ route }: ScreenProps<'CampaignForm'>) {
   const { t } = useTranslation('donations');

@@ -11,7 +11,7 @@ import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import type { ScreenProps } from '@/constants/routes';
-import { useCampaign } from '@/lib/donations/use-campaigns';
+import { useCampaign } from '@/lib/donations/campaign-queries';
 
 export function CampaignScreen({ route }: ScreenProps<'Campaign'>) {
   const { t } = useTranslation('donations');

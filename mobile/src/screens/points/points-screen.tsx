@@ -19,7 +19,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import type { PointEntryDetail } from '@/lib/api/generated/types.gen';
 import { openTab } from '@/lib/navigation/navigation-ref';
-import { usePointEntries, usePointSummary } from '@/lib/points/use-points';
+import { usePointEntries, usePointSummary } from '@/lib/points/point-queries';
 import { refetchActiveQueries } from '@/lib/query/query-client';
 
 export function PointsScreen() {

@@ -16,7 +16,7 @@ import { SPACING } from '@/constants/spacing';
 import { createStyles } from '@/hooks/create-styles';
 import type { ProductCategory, Segment } from '@/lib/api/generated/types.gen';
 import { zSegment } from '@/lib/api/generated/zod.gen';
-import { formatReason } from '@/lib/recommendations/segment-text';
+import { formatReason } from '@/lib/recommendations/segment-labels';
 import {
   useRecommendations,
   useRecommendationTarget,

@@ -41,7 +41,7 @@ function buildConditionsSchema() {
     );
 }
 
-export function buildTrialEventSchema() {
+export function buildTrialEventFormSchema() {
   return z
     .object({
       product: z
@@ -68,15 +68,17 @@ export function buildTrialEventSchema() {
     .transform(({ product, ...fields }) => ({ ...fields, productId: product.id }));
 }
 
-export type TrialEventValues = z.input<ReturnType<typeof buildTrialEventSchema>>;
-export type TrialEventOutput = z.output<ReturnType<typeof buildTrialEventSchema>>;
+export type TrialEventValues = z.input<ReturnType<typeof buildTrialEventFormSchema>>;
+export type TrialEventOutput = z.output<ReturnType<typeof buildTrialEventFormSchema>>;
 
 /** The ISO date of the Monday that is `weekOffset` weeks after this week's. */
 export function getWeekStart(weekOffset: number): string {
   return format(add(startOfISOWeek(new Date()), { weeks: weekOffset }), 'yyyy-MM-dd');
 }
 
-export function buildTrialEventValues(event: ModeratorTrialEvent | undefined): TrialEventValues {
+export function buildTrialEventFormValues(
+  event: ModeratorTrialEvent | undefined,
+): TrialEventValues {
   const weekStart = event?.weekStart ?? getWeekStart(1);
   const monday = parseISO(weekStart);
   return {

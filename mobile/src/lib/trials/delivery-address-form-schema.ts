@@ -7,7 +7,7 @@ const MAX_LINE_LENGTH = 100;
 const MAX_POSTAL_CODE_LENGTH = 12;
 const MAX_PHONE_NUMBER_LENGTH = 30;
 
-export function buildDeliveryAddressSchema() {
+export function buildDeliveryAddressFormSchema() {
   return z.object({
     recipientName: buildTextSchema(1, MAX_LINE_LENGTH),
     street: buildTextSchema(1, MAX_LINE_LENGTH),
@@ -19,7 +19,7 @@ export function buildDeliveryAddressSchema() {
   });
 }
 
-export function buildDeliveryAddressValues(
+export function buildDeliveryAddressFormValues(
   address: DeliveryAddressDetail | null,
 ): Record<keyof DeliveryAddressDetail, string> {
   return {

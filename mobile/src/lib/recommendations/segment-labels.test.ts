@@ -1,6 +1,6 @@
 import { buildPet } from '@/test-support/builders';
 
-import { formatSegmentName } from './segment-text';
+import { formatSegmentName } from './segment-labels';
 
 it.each([
   ['Shiba Inu', 'Shiba Inus'],

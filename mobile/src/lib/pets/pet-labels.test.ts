@@ -1,4 +1,4 @@
-import { formatAge } from './pet-text';
+import { formatAge } from './pet-labels';
 
 jest.useFakeTimers({ now: new Date(2026, 0, 20, 12) });
 
