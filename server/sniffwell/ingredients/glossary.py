@@ -22,7 +22,7 @@ class _GlossaryTable(PhraseTable):
     explanation: str
 
 
-_MAXIMUM_NAME_LENGTH = 200
+_MAX_NAME_LENGTH = 200
 _HEADING_PATTERN = re.compile(
     r"^\W*(?:(?:\w+ )?(?:ingredients?|composition|additives|vitamins|minerals|elements)"
     r"(?: per kg|/kg)?\s*:\s*)+(?=\w)",
@@ -57,7 +57,7 @@ def find_glossary_entry(raw_material: str) -> GlossaryEntry | None:
     A part of a name never matches, since "chicken fat" is not explained by "Chicken".
     """
     name = _TRAILING_SENTENCES_PATTERN.sub("", remove_bracketed_text(raw_material))
-    if len(name) > _MAXIMUM_NAME_LENGTH:
+    if len(name) > _MAX_NAME_LENGTH:
         return None
     for pattern in (_HEADING_PATTERN, _QUANTITY_PATTERN, _PURPOSE_PATTERN):
         name = pattern.sub(" ", name)

@@ -14,7 +14,7 @@ from sniffwell.ingredients.tokenization import KNOWN_WORDS, tokenize_clause
 
 NEUTRAL_TERM = Term()
 
-_MAXIMUM_PHRASE_LENGTH = max(len(phrase) for phrase in TERMS_BY_PHRASE)
+_MAX_PHRASE_LENGTH = max(len(phrase) for phrase in TERMS_BY_PHRASE)
 # A shorter word is one edit away from too many unrelated words.
 _MISSPELLING_LENGTHS = range(6, 16)
 
@@ -35,7 +35,7 @@ def match_terms(clause: str) -> list[TermMatch]:
     matches = []
     index = 0
     while index < len(tokens):
-        match = _match_longest_prefix(tokens[index : index + _MAXIMUM_PHRASE_LENGTH])
+        match = _match_longest_prefix(tokens[index : index + _MAX_PHRASE_LENGTH])
         matches.append(match)
         index += len(match.phrase)
     return matches

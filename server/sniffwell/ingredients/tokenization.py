@@ -11,8 +11,8 @@ from sniffwell.ingredients.allergen_terms import (
 from sniffwell.ingredients.glossary import GLOSSARY_WORDS
 from sniffwell.ingredients.words import split_words
 
-_MINIMUM_SEGMENT_LENGTH = 3
-_MAXIMUM_RUN_ON_LENGTH = 40
+_MIN_SEGMENT_LENGTH = 3
+_MAX_RUN_ON_LENGTH = 40
 _ENGLISH_WORDS = GLOSSARY_WORDS.union((f"{word}s" for word in GLOSSARY_WORDS), *ENGLISH_PHRASES)
 _JOINABLE_WORDS = _ENGLISH_WORDS.union(TERMS_BY_STEM)
 KNOWN_WORDS = _ENGLISH_WORDS.union(*TERMS_BY_PHRASE)
@@ -55,9 +55,9 @@ def _split_run_on(word: str) -> tuple[str, ...]:
     """Return the known words whose concatenation is word, or an empty tuple."""
     if word in KNOWN_WORDS:
         return (word,)
-    if len(word) > _MAXIMUM_RUN_ON_LENGTH:
+    if len(word) > _MAX_RUN_ON_LENGTH:
         return ()
-    for index in range(len(word) - _MINIMUM_SEGMENT_LENGTH, _MINIMUM_SEGMENT_LENGTH - 1, -1):
+    for index in range(len(word) - _MIN_SEGMENT_LENGTH, _MIN_SEGMENT_LENGTH - 1, -1):
         if word[:index] in _ENGLISH_WORDS and (remainder := _split_run_on(word[index:])):
             return (word[:index], *remainder)
     return ()

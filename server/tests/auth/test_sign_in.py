@@ -99,7 +99,7 @@ def test_success_consumes_all_codes(client, clock):
     assert get_error(verify_code(client, first_code)) == REFUSED
 
 
-def test_code_survives_four_wrong_attempts(client):
+def test_code_is_valid_after_four_wrong_attempts(client):
     code = request_code(client)
     for _ in range(4):
         verify_code(client, build_wrong_code(code))
