@@ -93,3 +93,18 @@ it('shows an item once when two pages contain it', async () => {
   await screen.findByText('Row 3');
   expect(screen.getAllByText('Row 2')).toHaveLength(1);
 });
+
+it('ignores a layout event that arrives after its row was removed', async () => {
+  const fetchPage = jest
+    .fn()
+    .mockResolvedValueOnce(buildPage(['1', '2']))
+    .mockResolvedValue(buildPage(['3']));
+  renderComponent(<ExampleList fetchPage={fetchPage} />);
+  await screen.findByText('Row 2');
+  const { onLayout } = screen.root.find(({ props }) => props.index === 1 && props.onLayout).props;
+
+  await act(() => queryClient.refetchQueries());
+  await screen.findByText('Row 3');
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 80 } } })).not.toThrow();
+});
