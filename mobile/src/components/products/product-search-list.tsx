@@ -12,6 +12,7 @@ import { IsInsideSheetContext } from '@/components/ui/sheet';
 import { SheetQueryList } from '@/components/ui/sheet-query-list';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
+import { getProductTypeLabel, getTargetLabel } from '@/lib/products/product-labels';
 import { type ProductSearch, useProductSearch } from '@/lib/products/use-product-search';
 
 import { ProductRow } from './product-row';
@@ -38,6 +39,7 @@ export function ProductSearchList({
       <Column paddingHorizontal="lg">
         <ProductRow
           product={item}
+          detail={`${getProductTypeLabel(item)} · ${getTargetLabel(item)}`}
           trailing={<Icon icon={ChevronRight} color="textTertiary" />}
           onPress={() => onSelect(item)}
         />

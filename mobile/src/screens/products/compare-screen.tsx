@@ -22,6 +22,7 @@ import { Notice } from '@/components/ui/notice';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { useSelectedPet } from '@/lib/pets/use-selected-pet';
 import {
   addToComparison,
   clearComparison,
@@ -35,6 +36,7 @@ const BASIS_ICONS = { dryMatter: Droplets, asFed: Tag, per100Kcal: Flame };
 
 export function CompareScreen() {
   const { t } = useTranslation('products');
+  const pet = useSelectedPet();
   const productIds = useCompareStore((state) => state.productIds);
   const productsQuery = useComparedProducts(productIds);
   const [basis, setBasis] = useState<ComparisonBasis>('dryMatter');
@@ -46,7 +48,7 @@ export function CompareScreen() {
   const firstProduct = productsQuery.data?.[0];
   const suggestionFilters = {
     category: firstProduct?.category ?? 'food',
-    species: firstProduct?.species,
+    species: firstProduct?.species ?? pet?.species,
   };
 
   function openPicker(): void {
