@@ -24,7 +24,7 @@ export function StatRow({ stats }: { stats: Stat[] }) {
 function StatColumn({ value, label, onPress }: Stat) {
   const content = (
     <>
-      <Text variant="title" align="center">
+      <Text variant="title" align="center" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
       <Text variant="caption" color="textSecondary" align="center">
