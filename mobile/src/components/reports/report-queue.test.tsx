@@ -60,7 +60,7 @@ it('upholds a report after confirmation', async () => {
   const dialog = within(screen.getByTestId('confirm-dialog'));
   await userEvent.press(dialog.getByRole('button', { name: 'Remove' }));
 
-  expect(await screen.findByText('Report upheld')).toBeOnTheScreen();
+  expect(await screen.findByText('Report upheld.')).toBeOnTheScreen();
 });
 
 it('says when another moderator has already decided', async () => {

@@ -58,7 +58,7 @@ it('keeps the photos of an edited post', async () => {
   await fillField('Title', 'Evening walk');
   await pressButton('Save');
 
-  await screen.findByText('Post updated');
+  await screen.findByText('Post updated.');
   expect(getRequests('PUT /posts/7')[0]?.body).toMatchObject({
     title: 'Evening walk',
     photoUrls: ['/media/heron.jpg'],

@@ -132,7 +132,7 @@ describe('comment input', () => {
     await userEvent.type(screen.getByLabelText('Comment'), '!');
     await pressButton('Save');
 
-    await screen.findByText('Comment updated');
+    await screen.findByText('Comment updated.');
     expect(getRequests('PUT /comments/30')[0]?.body).toEqual({ body: 'Lovely!!' });
   });
 

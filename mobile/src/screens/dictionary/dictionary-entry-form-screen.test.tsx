@@ -40,7 +40,7 @@ it('creates an entry from every field', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('Quince saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Quince saved.')).toBeOnTheScreen();
   expect(getRequests(CREATE_ROUTE)[0]?.body).toEqual({
     name: 'Quince',
     aliases: ['membrillo', 'quince paste'],
@@ -92,7 +92,7 @@ it('saves a stricter verdict without confirmation', async () => {
 
   await pressButton('Save');
 
-  await screen.findByText('Parsnip saved');
+  await screen.findByText('Parsnip saved.');
   expect(getRequests(UPDATE_ROUTE)[0]?.body).toMatchObject({
     verdictCat: 'dangerous',
     version: 3,
@@ -111,7 +111,7 @@ describe('a less strict verdict', () => {
   it('is saved after confirmation', async () => {
     await pressButton('Change verdict');
 
-    await screen.findByText('Parsnip saved');
+    await screen.findByText('Parsnip saved.');
     expect(getRequests(UPDATE_ROUTE)[0]?.body).toMatchObject({
       verdictCat: 'safe',
       confirmLessStrict: true,
@@ -146,7 +146,7 @@ describe('an edit conflict', () => {
     await pressButton('Load their version');
     await pressButton('Save');
 
-    await screen.findByText('Parsnip saved');
+    await screen.findByText('Parsnip saved.');
     expect(getRequests(UPDATE_ROUTE)[1]?.body).toMatchObject({
       summary: 'Their summary',
       version: 4,
