@@ -24,6 +24,8 @@ from sniffwell.users.models import User
 
 # The established test login reviews those of these products that suit one of its pets.
 LOGIN_PRODUCT_INDEXES = {5, 6, 8, 9, 11, 17, 19, *range(21, 42)}
+# Products from this index on get no reviews, which bounds the duration of the first start.
+REVIEWABLE_PRODUCT_COUNT = 1500
 PHOTOGRAPHED_PRODUCT_COUNT = 8
 MAX_REVIEW_AGE_DAYS = 180
 SPONSORED_SHARE = 0.08
@@ -43,7 +45,7 @@ def load_reviews(context: SampleContext) -> None:
     today = context.dependencies.clock.get_today()
     all_reviewers = [Reviewer(member.user, member.pets[0]) for member in context.members]
     login = context.members_by_login[ESTABLISHED_MEMBER]
-    for index, product in enumerate(context.products):
+    for index, product in enumerate(context.products[:REVIEWABLE_PRODUCT_COUNT]):
         random = Random(index)
         reviewer_share = _choose_reviewer_share(random, index)
         if reviewer_share == 0 and index not in LOGIN_PRODUCT_INDEXES:
