@@ -23,6 +23,7 @@ export async function addComparedProduct(page: Page, brand: string, name: string
   await page.getByRole('button', { name: 'Add a product' }).click();
   const sheet = page.getByRole('dialog', { name: 'Choose a product' });
   await sheet.getByRole('searchbox').fill(`${brand} ${name}`);
-  await sheet.getByRole('button', { name: `${brand} ${name}`, exact: true }).click();
+  const matchingRows = sheet.getByRole('button', { name: `${brand} ${name}` });
+  await matchingRows.getByText(name, { exact: true }).click();
   await expect(sheet).toBeHidden();
 }
