@@ -23,7 +23,8 @@ def build_nickname_key(nickname: str) -> str:
 
 
 def generate_nickname() -> str:
-    return f"{secrets.choice(_GENERATED_PREFIXES)}{secrets.randbelow(100_000)}"
+    prefix = secrets.choice(_GENERATED_PREFIXES)
+    return f"{prefix}{secrets.randbelow(10 ** (MAX_NICKNAME_LENGTH - len(prefix)))}"
 
 
 def _validate_nickname(nickname: str) -> str:
