@@ -67,8 +67,8 @@ test('a moderator hides a comment at once', async ({ page, signIn, createMember 
   await signIn(MODERATOR_EMAIL);
   await page.goto(`/posts/${post.id}`);
 
-  await chooseMenuAction(page, 'Comment options', 'Hide for everyone');
-  await confirmAction(page, 'Hide');
+  await chooseMenuAction(page, 'Comment options', 'Remove for everyone');
+  await confirmAction(page, 'Remove');
 
   await expect(page.getByText('No comments yet')).toBeVisible();
 });

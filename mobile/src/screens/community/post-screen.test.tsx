@@ -189,7 +189,7 @@ describe('menu', () => {
 
     await pressButton('Post options');
 
-    const hideButtons = screen.queryAllByRole('button', { name: 'Hide for everyone' });
+    const hideButtons = screen.queryAllByRole('button', { name: 'Remove for everyone' });
     expect(hideButtons).toHaveLength(expectedCount);
   });
 });
