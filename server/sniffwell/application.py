@@ -15,6 +15,7 @@ from sniffwell.live_updates.broadcaster import Broadcaster
 from sniffwell.live_updates.router import webhooks
 from sniffwell.media.router import MAX_UPLOAD_BODY_BYTES
 from sniffwell.products.jobs import refresh_search_index
+from sniffwell.products.search.batching import SearchBatcher
 from sniffwell.routers import ROUTERS
 from sniffwell.scheduler import JOB_INTERVALS, JobIntervals, create_scheduler
 
@@ -23,6 +24,7 @@ def create_app(dependencies: Dependencies, job_intervals: JobIntervals = JOB_INT
     app = define_api()
     app.state.dependencies = dependencies
     app.state.broadcaster = Broadcaster()
+    app.state.search_batcher = SearchBatcher()
     app.state.scheduler = create_scheduler(dependencies, job_intervals)
     return app
 

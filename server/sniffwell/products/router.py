@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from sniffwell.auth.dependencies import CurrentUser
 from sniffwell.core.dependencies import AppClock, AppDependencies, RequestSession
@@ -19,19 +19,17 @@ from sniffwell.products.schemas import (
     ProductSummary,
     SavedProductStatus,
 )
-from sniffwell.products.search.service import search_products
+from sniffwell.products.search.batching import SearchBatcher
 
 router = APIRouter(tags=["products"])
 
 
 @router.get("/products")
 async def list_products(
-    search: Annotated[ProductSearch, Query()], dependencies: AppDependencies
+    search: Annotated[ProductSearch, Query()], request: Request, dependencies: AppDependencies
 ) -> ProductPage:
-    # A plain route switches threads three times, which costs more than the search itself.
-    return await dependencies.database.run_transaction(
-        lambda session: search_products(session, search)
-    )
+    batcher: SearchBatcher = request.app.state.search_batcher
+    return await batcher.search_products(dependencies.database, search)
 
 
 @router.get("/products/{id}")

@@ -95,9 +95,13 @@ def update_search_index(session: Session) -> None:
 
 
 def search_products(session: Session, search: ProductSearch) -> ProductPage:
-    """Return one page of matches. session must have no uncommitted product changes."""
+    return run_searches(session, [search])[0]
+
+
+def run_searches(session: Session, searches: Sequence[ProductSearch]) -> list[ProductPage]:
+    """Return one page per search. session must have no uncommitted product changes."""
     update_search_index(session)
-    return _replica.find_page(session, search)
+    return [_replica.find_page(session, search) for search in searches]
 
 
 def _find_barcode_product_id(session: Session, query: str) -> int | None:
