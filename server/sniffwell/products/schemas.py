@@ -33,14 +33,21 @@ class PortionParameters(RequestModel):
     neutered: bool = False
 
 
-class ProductAllergen(ResponseModel):
+class _CatalogueModel(ResponseModel):
+    """Enum fields hold their string values, so compare them with == and not with is."""
+
+    # Serializing an enum member calls into Python, and a catalogue page holds hundreds of them.
+    model_config = ConfigDict(use_enum_values=True)
+
+
+class ProductAllergen(_CatalogueModel):
     allergen: Allergen
     status: AllergenStatus
     raw_material: str | None
     raw_material_index: int | None
 
 
-class ProductSummary(ResponseModel):
+class ProductSummary(_CatalogueModel):
     id: Id
     name: str
     brand: str

@@ -4,7 +4,7 @@ Intersecting and counting such sets takes microseconds at any realistic catalogu
 """
 
 import re
-from collections.abc import Collection
+from collections.abc import Collection, Iterable, Iterator
 
 
 def build_bitmap(members: Collection[int]) -> int:
@@ -14,10 +14,16 @@ def build_bitmap(members: Collection[int]) -> int:
     return int.from_bytes(octets, "little")
 
 
-def format_bitmap(bitmap: int) -> str:
-    """Return text whose character at index n is "1" if n is a member."""
-    return f"{bitmap:b}"[::-1]
+def filter_members(bitmap: int, candidates: Iterable[int]) -> Iterator[int]:
+    bit_count = bitmap.bit_length()
+    octets = bitmap.to_bytes(bit_count // 8 + 1, "little")
+    return (
+        candidate
+        for candidate in candidates
+        if candidate < bit_count and octets[candidate >> 3] & 1 << (candidate & 7)
+    )
 
 
 def list_members(bitmap: int) -> list[int]:
-    return [match.start() for match in re.finditer("1", format_bitmap(bitmap))]
+    bits_from_lowest = f"{bitmap:b}"[::-1]
+    return [match.start() for match in re.finditer("1", bits_from_lowest)]

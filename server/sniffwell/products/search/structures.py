@@ -6,7 +6,7 @@ from collections.abc import Collection, Hashable, Iterable, Mapping
 from functools import lru_cache
 from itertools import chain, islice, pairwise
 
-from sniffwell.products.search.bitmaps import build_bitmap, format_bitmap, list_members
+from sniffwell.products.search.bitmaps import build_bitmap, filter_members, list_members
 
 TERM_CACHE_SIZE = 2048
 # Above this many changes, one sort is faster than moving each id.
@@ -99,9 +99,4 @@ class SortOrder:
         """Return the slice [start:stop] of the sorted members of bitmap."""
         if bitmap.bit_count() <= MAX_DIRECT_SORT_COUNT:
             return sorted(list_members(bitmap), key=self._keys.__getitem__)[start:stop]
-        bits = format_bitmap(bitmap)
-        bit_count = len(bits)
-        members = (
-            item_id for item_id in self._sorted_ids if item_id < bit_count and bits[item_id] == "1"
-        )
-        return list(islice(members, start, stop))
+        return list(islice(filter_members(bitmap, self._sorted_ids), start, stop))
