@@ -10,7 +10,7 @@ from sniffwell.core.clock import Clock
 from sniffwell.core.dependencies import Dependencies
 from sniffwell.media.files import write_image_files
 from sniffwell.media.images import EncodedImage, encode_image
-from sniffwell.media.service import record_upload
+from sniffwell.media.service import create_upload
 from sniffwell.pets.models import Pet
 from sniffwell.products.models import Product
 from sniffwell.users.models import User
@@ -44,6 +44,6 @@ class SampleContext:
         return self.upload_encoded_image(encode_image(picture), owner_id)
 
     def upload_encoded_image(self, image: EncodedImage, owner_id: int | None) -> str:
-        url = write_image_files(self.dependencies.media_storage, image)
-        record_upload(self.session, self.dependencies.clock, url, owner_id)
+        url = create_upload(self.session, self.dependencies.clock, owner_id)
+        write_image_files(self.dependencies.media_storage, url, image)
         return url

@@ -12,7 +12,6 @@ from sniffwell.core.clock import Clock
 from sniffwell.core.errors import ApiError
 from sniffwell.core.media_storage import MediaStorage
 from sniffwell.media.images import MAX_IMAGE_BYTES, EncodedImage, process_image
-from sniffwell.media.service import record_upload
 from sniffwell.products.fields import MAX_IMAGE_COUNT
 from sniffwell.products.service import build_product_fields, lock_product, update_product
 
@@ -38,8 +37,6 @@ def read_images(directory: Path, row: ProductRow, report: ImportReport) -> Itera
 
 def attach_images(session: Session, clock: Clock, product_id: int, urls: list[str]) -> None:
     product = lock_product(session, product_id)
-    for url in urls:
-        record_upload(session, clock, url, owner_id=None)
     if not product.image_urls:
         fields = build_product_fields(product).model_copy(update={"image_urls": urls})
         update_product(session, clock, product, fields, product.source)

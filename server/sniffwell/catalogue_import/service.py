@@ -16,6 +16,7 @@ from sniffwell.catalogue_import.tables import Table
 from sniffwell.core.clock import Clock
 from sniffwell.core.database import Database
 from sniffwell.media.files import write_image_files
+from sniffwell.media.service import create_upload
 from sniffwell.products.enums import ProductSource
 from sniffwell.products.models import Product
 from sniffwell.products.service import build_product_fields, create_products, update_product
@@ -105,6 +106,9 @@ class Importer:
         images = list(read_images(options.directory, row, self._report))
         self._report.image_count += len(images)
         if images and product and not self._options.dry_run:
-            urls = [write_image_files(options.storage, image) for image in images]
+            with self._database.create_session.begin() as session:
+                urls = [create_upload(session, self._clock, owner_id=None) for _ in images]
+            for url, image in zip(urls, images, strict=True):
+                write_image_files(options.storage, url, image)
             with self._database.create_session.begin() as session:
                 attach_images(session, self._clock, product.id, urls)

@@ -24,7 +24,7 @@ class DirectoryMediaStorage:
         path.parent.mkdir(parents=True, exist_ok=True)
         with path.open("wb") as file:
             file.write(content)
-            # The file must be durable before the database row that refers to it is committed.
+            # The file must be durable before its URL is given to a client or a product.
             file.flush()
             os.fsync(file.fileno())
 

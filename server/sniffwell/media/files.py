@@ -16,19 +16,22 @@ THUMBNAIL_KEY_PREFIX = "thumbnails/"
 logger = structlog.get_logger()
 
 
-def write_image_files(storage: MediaStorage, image: EncodedImage) -> str:
-    """Store both sizes under an unguessable name and return the URL of the large one."""
-    file_name = f"{secrets.token_hex(16)}.jpg"
+def generate_image_url() -> str:
+    return f"{URL_PREFIX}{secrets.token_hex(16)}.jpg"
+
+
+def write_image_files(storage: MediaStorage, url: str, image: EncodedImage) -> None:
+    """Store both sizes. Commit url's row first: no job deletes a file that has no row."""
+    file_name = url.removeprefix(URL_PREFIX)
     try:
         storage.write_file(file_name, image.large)
         storage.write_file(THUMBNAIL_KEY_PREFIX + file_name, image.thumbnail)
     except OSError as error:
         logger.error("media_write_failed", exc_info=error)
-        # No row will refer to a partly written image, so no job would delete it.
+        # On a full disk, partial files must not stay until their row expires.
         with suppress(OSError):
-            delete_image_files(storage, URL_PREFIX + file_name)
+            delete_image_files(storage, url)
         raise ApiError(ErrorCode.MEDIA_UNAVAILABLE, "media storage is not writable") from error
-    return URL_PREFIX + file_name
 
 
 def read_image_file(storage: MediaStorage, key: str) -> bytes:

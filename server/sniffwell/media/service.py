@@ -9,14 +9,18 @@ from sniffwell.core.clock import Clock
 from sniffwell.core.database import select_for_update
 from sniffwell.core.error_codes import ErrorCode
 from sniffwell.core.errors import ApiError
+from sniffwell.media.files import generate_image_url
 from sniffwell.media.models import Upload
 
 UNATTACHED_UPLOAD_RETENTION = timedelta(days=7)
 
 
-def record_upload(session: Session, clock: Clock, url: str, owner_id: int | None) -> None:
+def create_upload(session: Session, clock: Clock, owner_id: int | None) -> str:
+    """Add a row with a new, unguessable URL, and return that URL for write_image_files."""
+    url = generate_image_url()
     expires_at = clock.get_now() + UNATTACHED_UPLOAD_RETENTION
     session.add(Upload(url=url, owner_id=owner_id, expires_at=expires_at))
+    return url
 
 
 def replace_attachments(
