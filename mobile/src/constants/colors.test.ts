@@ -8,7 +8,7 @@ const TEXT_PAIRS: [foreground: ColorName, background: ColorName][] = [
   ['textTertiary', 'backgroundGrouped'],
   ['primary', 'background'],
   ['danger', 'background'],
-  ['textInverse', 'backgroundInverse'],
+  ['textOnDark', 'backgroundAlert'],
   ['textOnDark', 'dangerFill'],
   ['heroAccent', 'hero'],
   ...Object.values(TONES).map((tone): [ColorName, ColorName] => [tone.foreground, tone.background]),
@@ -35,4 +35,12 @@ describe.each(['light', 'dark'] as const)('%s colors', (colorScheme) => {
       expect(Math.max(...luminances) / Math.min(...luminances)).toBeGreaterThanOrEqual(4.5);
     },
   );
+});
+
+it('has no bright background in the dark scheme', () => {
+  const brightBackgrounds = Object.entries(COLORS.dark).filter(
+    ([name, color]) => name.startsWith('background') && calculateLuminance(color) > 0.1,
+  );
+
+  expect(brightBackgrounds).toEqual([]);
 });

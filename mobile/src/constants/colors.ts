@@ -2,7 +2,8 @@ const LIGHT_COLORS = {
   background: '#FFFFFF',
   backgroundGrouped: '#F9FAFB',
   backgroundInset: '#F3F4F6',
-  backgroundInverse: '#111827',
+  /** Behind the offline banner and toasts. */
+  backgroundAlert: '#111827',
   backdrop: 'rgba(0, 0, 0, 0.55)',
 
   primary: '#825500',
@@ -14,7 +15,6 @@ const LIGHT_COLORS = {
   /** Below 4.5:1 on tints and on `backgroundInset`; use `textSecondary` there. */
   textTertiary: '#6B7280',
   textOnPrimary: '#FFFFFF',
-  textInverse: '#FFFFFF',
 
   divider: '#E5E7EB',
   chipBorder: '#D1D5DB',
@@ -34,12 +34,19 @@ const LIGHT_COLORS = {
   star: '#FBBF24',
   starOutline: '#D97706',
 
-  /** Text on surfaces that are dark in both schemes: `hero`, `dangerFill`, `backdrop`, photos. */
+  /** Text on surfaces that are dark in both schemes, such as `hero` and `backgroundAlert`. */
   textOnDark: '#FFFFFF',
   hero: '#633F00',
   heroTrack: '#806330',
   heroAccent: '#ECC88E',
   photoViewerBackground: '#000000',
+
+  packDog: '#2F7F86',
+  packCat: '#C8643C',
+  packBoth: '#7A62A8',
+  packLabel: '#FFF8EB',
+  packMetal: '#C9CED6',
+  packShade: 'rgba(0, 0, 0, 0.18)',
 
   chartProtein: '#825500',
   chartFat: '#E2A958',
@@ -58,7 +65,7 @@ const DARK_COLORS: Colors = {
   background: '#1A1714',
   backgroundGrouped: '#12100E',
   backgroundInset: '#28241F',
-  backgroundInverse: '#F5F1EA',
+  backgroundAlert: '#4A443C',
   backdrop: 'rgba(0, 0, 0, 0.7)',
 
   primary: '#E2A958',
@@ -68,7 +75,6 @@ const DARK_COLORS: Colors = {
   textSecondary: '#CFC8BD',
   textTertiary: '#A8A196',
   textOnPrimary: '#2A1A00',
-  textInverse: '#1A1714',
 
   divider: '#35302A',
   chipBorder: '#4A443C',

@@ -7,23 +7,35 @@ import { createStyles } from '@/hooks/create-styles';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
 
 import { CATEGORY_ILLUSTRATIONS } from './category-illustrations';
+import { FoodPackIllustration } from './food-pack-illustration';
+
+/** The product of a catalogue request has no food form or species yet. */
+export type PicturedProduct = Pick<ProductSummary, 'imageUrls' | 'category'> &
+  Partial<Pick<ProductSummary, 'foodForm' | 'species'>>;
 
 interface ProductImageProps {
-  product: Pick<ProductSummary, 'imageUrls' | 'category'>;
+  product: PicturedProduct;
   size: number;
   resolution?: 'thumbnail' | 'large';
   /** Overrides the rounded square of `size`. */
   style?: StyleProp<ViewStyle>;
 }
 
-/** The product's first photo, or its category's illustration when there is none. */
+/** The product's first photo, or else an illustration of its food form or category. */
 export function ProductImage({ product, size, resolution, style }: ProductImageProps) {
   const styles = useStyles();
   const [url] = product.imageUrls;
   const frameStyle = [styles.frame, { width: size, height: size }, style];
-  const illustration = (
-    <Illustration source={CATEGORY_ILLUSTRATIONS[product.category]} size={size / 2} isPlain />
-  );
+  const illustration =
+    product.category === 'food' ? (
+      <FoodPackIllustration
+        foodForm={product.foodForm ?? 'unknown'}
+        species={product.species ?? 'both'}
+        size={size * 0.7}
+      />
+    ) : (
+      <Illustration source={CATEGORY_ILLUSTRATIONS[product.category]} size={size / 2} isPlain />
+    );
   if (!url) return <View style={frameStyle}>{illustration}</View>;
   return (
     <RemoteImage url={url} resolution={resolution} fallback={illustration} style={frameStyle} />

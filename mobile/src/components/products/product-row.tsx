@@ -5,11 +5,11 @@ import { Text } from '@/components/ui/text';
 import { TouchableRow } from '@/components/ui/touchable-row';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
 
-import { ProductImage } from './product-image';
+import { type PicturedProduct, ProductImage } from './product-image';
 import { ProductTitle } from './product-title';
 
 interface ProductRowProps {
-  product: Pick<ProductSummary, 'brand' | 'name' | 'category' | 'imageUrls'>;
+  product: Pick<ProductSummary, 'brand' | 'name'> & PicturedProduct;
   /** A line below the name. */
   detail?: string;
   onPress?: () => void;

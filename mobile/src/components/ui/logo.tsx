@@ -15,14 +15,21 @@ export function LogoMark({ size }: { size: number }) {
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100">
       <Rect width={100} height={100} rx={28} fill={colors.primary} />
-      <G fill={colors.textOnPrimary} transform="rotate(20 50 50)">
-        <Ellipse cx={26} cy={47} rx={6.5} ry={8.5} transform="rotate(-24 26 47)" />
-        <Ellipse cx={40.5} cy={32} rx={7.2} ry={9.8} transform="rotate(-8 40.5 32)" />
-        <Ellipse cx={59.5} cy={32} rx={7.2} ry={9.8} transform="rotate(8 59.5 32)" />
-        <Ellipse cx={74} cy={47} rx={6.5} ry={8.5} transform="rotate(24 74 47)" />
-        <Path d={PAD_PATH} />
-      </G>
+      <PawShape color={colors.textOnPrimary} />
     </Svg>
+  );
+}
+
+/** The tilted paw, centered in a 100 × 100 area of an enclosing `Svg`. */
+export function PawShape({ color }: { color: string }) {
+  return (
+    <G fill={color} transform="rotate(20 50 50)">
+      <Ellipse cx={26} cy={47} rx={6.5} ry={8.5} transform="rotate(-24 26 47)" />
+      <Ellipse cx={40.5} cy={32} rx={7.2} ry={9.8} transform="rotate(-8 40.5 32)" />
+      <Ellipse cx={59.5} cy={32} rx={7.2} ry={9.8} transform="rotate(8 59.5 32)" />
+      <Ellipse cx={74} cy={47} rx={6.5} ry={8.5} transform="rotate(24 74 47)" />
+      <Path d={PAD_PATH} />
+    </G>
   );
 }
 

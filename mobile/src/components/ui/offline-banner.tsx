@@ -23,8 +23,8 @@ export function OfflineBanner() {
       paddingVertical="sm"
       style={styles.banner}
     >
-      <Icon icon={WifiOff} size={16} color="textInverse" />
-      <Text variant="hint" weight="semibold" color="textInverse" style={styles.message}>
+      <Icon icon={WifiOff} size={16} color="textOnDark" />
+      <Text variant="hint" weight="semibold" color="textOnDark" style={styles.message}>
         {t('offline.banner')}
       </Text>
     </Row>
@@ -32,6 +32,6 @@ export function OfflineBanner() {
 }
 
 const useStyles = createStyles((colors) => ({
-  banner: { backgroundColor: colors.backgroundInverse },
+  banner: { backgroundColor: colors.backgroundAlert },
   message: { flexShrink: 1 },
 }));

@@ -46,8 +46,8 @@ function ToastMessage({ icon, message }: { icon: LucideIcon; message: string | u
   if (!message) return null;
   return (
     <Row gap="sm" paddingHorizontal="lg" paddingVertical="md" style={styles.toast}>
-      <Icon icon={icon} size={18} color="textInverse" />
-      <Text variant="label" color="textInverse" style={styles.message}>
+      <Icon icon={icon} size={18} color="textOnDark" />
+      <Text variant="label" color="textOnDark" style={styles.message}>
         {message}
       </Text>
     </Row>
@@ -59,7 +59,7 @@ const useStyles = createStyles((colors) => ({
     pointerEvents: 'none',
     marginHorizontal: GUTTER,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.backgroundInverse,
+    backgroundColor: colors.backgroundAlert,
   },
   message: { flexShrink: 1 },
 }));
