@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { PointEntryDetail, PointReason } from '@/lib/api/generated/types.gen';
 import { formatRelativeTime } from '@/lib/text/format-date';
 
@@ -25,10 +26,16 @@ const REASON_ICONS: Record<PointReason, LucideIcon> = {
 export function PointEntryRow({ entry }: { entry: PointEntryDetail }) {
   const { t } = useTranslation('points');
   const { amount, reason, kind, subjectTitle, createdAt } = entry;
+  const hasLargeText = useHasLargeText();
   const isEarned = amount > 0;
   return (
     <Row accessible gap="md" paddingHorizontal="lg" paddingVertical="md">
-      <IconCircle icon={REASON_ICONS[reason]} tone={kind === 'reversal' ? 'neutral' : 'primary'} />
+      {!hasLargeText && (
+        <IconCircle
+          icon={REASON_ICONS[reason]}
+          tone={kind === 'reversal' ? 'neutral' : 'primary'}
+        />
+      )}
       <Column fill>
         <Text weight="semibold">{t(`kinds.${kind}`, { reason: t(`reasons.${reason}`) })}</Text>
         <Text variant="hint" color="textTertiary" numberOfLines={1}>

@@ -5,6 +5,7 @@ import { Divider } from '@/components/ui/divider';
 import { Row } from '@/components/ui/layout';
 import { RowLabel } from '@/components/ui/row-label';
 import { Text } from '@/components/ui/text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { Nutrient, NutrientValues } from '@/lib/api/generated/types.gen';
 import { formatDryMatterPercent, formatPercent, NUTRIENTS } from '@/lib/products/product-labels';
 
@@ -17,6 +18,7 @@ interface AnalysisTableProps {
 
 export function AnalysisTable({ analysis, dryMatterPercents }: AnalysisTableProps) {
   const { t } = useTranslation('products');
+  const styles = useColumnStyles();
   const hasDryMatterColumn = analysis.moisture !== null;
   if (NUTRIENTS.every((nutrient) => analysis[nutrient] === null)) {
     return (
@@ -27,8 +29,8 @@ export function AnalysisTable({ analysis, dryMatterPercents }: AnalysisTableProp
   }
   return (
     <View>
-      <Row gap="xs" paddingVertical="sm">
-        <Text role="heading" variant="label" fill>
+      <Row wrap gap="xs" paddingVertical="sm">
+        <Text role="heading" variant="label" style={styles.label}>
           {t('analysis.title')}
         </Text>
         <Text variant="caption" color="textTertiary" style={styles.cell}>
@@ -67,14 +69,15 @@ function AnalysisRow({
   hasDryMatterColumn,
 }: AnalysisRowProps) {
   const { t } = useTranslation('products');
+  const styles = useColumnStyles();
   const asFedText = asFedPercent === null ? null : formatPercent(asFedPercent);
   const dryMatterText =
     dryMatterPercent === null ? null : formatDryMatterPercent(dryMatterPercent, nutrient);
   return (
     <>
       <Divider />
-      <Row accessible gap="xs" paddingVertical="sm">
-        <Text variant="label" weight="regular" color="textSecondary" fill>
+      <Row accessible wrap gap="xs" paddingVertical="sm">
+        <Text variant="label" weight="regular" color="textSecondary" style={styles.label}>
           {t(`nutrients.${nutrient}`)}
         </Text>
         <ValueCell text={asFedText} />
@@ -88,6 +91,7 @@ function AnalysisRow({
 
 function ValueCell({ text }: { text: string | null }) {
   const { t } = useTranslation('products');
+  const styles = useColumnStyles();
   return (
     <Text
       variant="label"
@@ -100,4 +104,17 @@ function ValueCell({ text }: { text: string | null }) {
   );
 }
 
-const styles = StyleSheet.create({ cell: { width: '24%', textAlign: 'right' } });
+/** With large text, a row's label takes a line of its own above the values. */
+function useColumnStyles() {
+  return useHasLargeText() ? stackedStyles : inlineStyles;
+}
+
+const inlineStyles = StyleSheet.create({
+  label: { flex: 1 },
+  cell: { width: '24%', textAlign: 'right' },
+});
+
+const stackedStyles = StyleSheet.create({
+  label: { width: '100%' },
+  cell: { flex: 1, textAlign: 'right' },
+});

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { createStyles } from '@/hooks/create-styles';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { Nutrient, NutrientRow, ProductDetail } from '@/lib/api/generated/types.gen';
 import { getNutrientStatus } from '@/lib/products/aafco-profiles';
 import { formatDryMatterPercent } from '@/lib/products/product-labels';
@@ -25,6 +26,7 @@ const SCALE_HEADROOM = 1.1;
 export function NutrientBar({ product, row }: { product: ProductDetail; row: NutrientRow }) {
   const { t } = useTranslation('products');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const status = getNutrientStatus(row);
   const { tone, icon, barColor } = NUTRIENT_STATUS_STYLES[status];
   const name = t(`nutrients.${row.nutrient}`);
@@ -32,11 +34,11 @@ export function NutrientBar({ product, row }: { product: ProductDetail; row: Nut
   const percent = row.dryMatterPercent ?? 0;
   const scalePercent = Math.max(SCALE_PERCENTS[row.nutrient] ?? 100, percent * SCALE_HEADROOM);
   const limitType = row.exceedsMaximum ? 'maximum' : 'minimum';
-  const limitPercent = row[`${limitType}Percent`] ?? 0;
+  const limitPercent = (row.exceedsMaximum ? row.maximumPercent : row.minimumPercent) ?? 0;
 
   return (
     <Column testID={`nutrient-${row.nutrient}`} gap="sm">
-      <Row gap="sm" justify="space-between">
+      <Row gap="sm" justify="space-between" wrap={hasLargeText}>
         <Row gap="sm" wrap style={styles.verdict}>
           <Text weight="semibold">{name}</Text>
           <Badge tone={tone} icon={icon} label={t(`verdicts.${status}`)} />

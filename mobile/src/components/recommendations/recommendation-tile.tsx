@@ -9,10 +9,12 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/spacing';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
 import { useOpenProduct } from '@/lib/products/use-open-product';
 
 const TILE_WIDTH = 140;
+const LARGE_TEXT_TILE_WIDTH = 220;
 
 interface RecommendationTileProps {
   product: ProductSummary;
@@ -22,9 +24,10 @@ interface RecommendationTileProps {
 
 export function RecommendationTile({ product, rank, reason }: RecommendationTileProps) {
   const openProduct = useOpenProduct();
+  const width = useHasLargeText() ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH;
   return (
-    <Touchable onPress={() => openProduct(product)} style={styles.tile}>
-      <ProductImage product={product} size={TILE_WIDTH} />
+    <Touchable onPress={() => openProduct(product)} style={[styles.tile, { width }]}>
+      <ProductImage product={product} size={width} />
       <RankBadge rank={rank} />
       <Column gap="xs">
         <ProductTitle product={product} variant="label" />

@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const MIN_COLUMN_WIDTH = 54;
 
 interface Stat {
   value: string;
@@ -10,10 +12,10 @@ interface Stat {
   onPress?: () => void;
 }
 
-/** Figures with captions, in columns of equal width. */
+/** Figures with captions, in columns of equal width that wrap when the text is enlarged. */
 export function StatRow({ stats }: { stats: Stat[] }) {
   return (
-    <Row align="flex-start" gap="sm">
+    <Row wrap align="flex-start" gap="sm">
       {stats.map((stat) => (
         <StatColumn key={stat.label} {...stat} />
       ))}
@@ -22,6 +24,7 @@ export function StatRow({ stats }: { stats: Stat[] }) {
 }
 
 function StatColumn({ value, label, onPress }: Stat) {
+  const style = { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale };
   const content = (
     <>
       <Text variant="title" align="center" numberOfLines={1} adjustsFontSizeToFit>
@@ -33,14 +36,12 @@ function StatColumn({ value, label, onPress }: Stat) {
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.column}>
+    <Touchable onPress={() => onPress()} style={style}>
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.column}>
+    <View accessible style={style}>
       {content}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ column: { flex: 1 } });

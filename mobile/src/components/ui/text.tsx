@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import {
@@ -32,6 +32,7 @@ export function Text({
   return (
     <NativeText
       {...textProps}
+      numberOfLines={getLineLimit(textProps)}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], textAlign: align },
@@ -41,4 +42,11 @@ export function Text({
       ]}
     />
   );
+}
+
+/** Multiplies `numberOfLines` by the font scale, so that enlarged text is not truncated sooner. */
+function getLineLimit(props: NativeTextProps): number | undefined {
+  const { numberOfLines, adjustsFontSizeToFit, maxFontSizeMultiplier } = props;
+  if (!numberOfLines || adjustsFontSizeToFit || maxFontSizeMultiplier) return numberOfLines;
+  return Math.round(numberOfLines * Math.max(PixelRatio.getFontScale(), 1));
 }

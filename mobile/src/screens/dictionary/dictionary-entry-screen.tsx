@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import type { ScreenProps } from '@/constants/routes';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { DictionaryEntryDetail } from '@/lib/api/generated/types.gen';
 import { listDistinctAliases } from '@/lib/dictionary/entry-text';
 import { useDictionaryEntry } from '@/lib/dictionary/use-dictionary';
@@ -46,10 +47,11 @@ export function DictionaryEntryScreen({ route }: ScreenProps<'DictionaryEntry'>)
 
 function EntryTitle({ entry }: { entry: DictionaryEntryDetail }) {
   const { t } = useTranslation('dictionary');
+  const hasLargeText = useHasLargeText();
   const aliases = listDistinctAliases(entry).join(', ');
   return (
     <Row gap="lg">
-      <FoodIllustration illustrationKey={entry.illustration} size={84} />
+      {!hasLargeText && <FoodIllustration illustrationKey={entry.illustration} size={84} />}
       <Column fill gap="xxs">
         <Text role="heading" variant="headline">
           {entry.name}
