@@ -21,6 +21,7 @@ export function CatalogueEmptyState({
   if (Object.values(conditions).some(Boolean)) {
     return (
       <EmptyState
+        isCompact={query !== ''}
         icon={SearchX}
         title={title}
         message={t('catalogue.empty.filteredMessage')}
@@ -36,6 +37,7 @@ export function CatalogueEmptyState({
   }
   return (
     <EmptyState
+      isCompact={query !== ''}
       icon={SearchX}
       title={title}
       message={t('catalogue.empty.message')}

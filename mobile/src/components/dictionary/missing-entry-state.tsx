@@ -1,15 +1,8 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/empty-state';
+import { NotFoundState } from '@/components/ui/not-found-state';
 
 export function MissingEntryState() {
   const { t } = useTranslation('dictionary');
-  return (
-    <EmptyState
-      icon={SearchX}
-      title={t('entry.missingTitle')}
-      message={t('entry.missingMessage')}
-    />
-  );
+  return <NotFoundState title={t('entry.missingTitle')} message={t('entry.missingMessage')} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Illustration } from '@/components/ui/illustration';
 import { Column, Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { createStyles } from '@/hooks/create-styles';
@@ -21,7 +22,13 @@ export function BalanceCard({ summary }: { summary: PointSummary }) {
           <Text variant="label" weight="regular" color="heroAccent">
             {t('balance')}
           </Text>
-          <Text testID="point-balance" variant="display" color="textOnDark">
+          <Text
+            testID="point-balance"
+            variant="display"
+            color="textOnDark"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {formatNumber(balance)}
           </Text>
         </Column>
@@ -44,6 +51,10 @@ export function BalanceCard({ summary }: { summary: PointSummary }) {
       )}
     </Column>
   );
+}
+
+export function BalanceCardSkeleton() {
+  return <Skeleton height={152} radius={RADIUS.section} />;
 }
 
 const useStyles = createStyles((colors) => ({

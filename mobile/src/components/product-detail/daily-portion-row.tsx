@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PawPrint from 'lucide-react-native/icons/paw-print';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
 import { PetAvatar } from '@/components/pets/pet-avatar';
@@ -14,6 +15,7 @@ import type { DailyPortion, PetDetail } from '@/lib/api/generated/types.gen';
 import { useOpenPetForm } from '@/lib/pets/use-open-pet-form';
 import { useSelectedPet } from '@/lib/pets/use-selected-pet';
 import { useDailyPortion } from '@/lib/products/use-daily-portion';
+import { hasFailedToLoad } from '@/lib/query/query-state';
 import { formatNumber } from '@/lib/text/format-number';
 
 /** The selected pet's daily portion, the reason that there is none, or the step to get one. */
@@ -23,9 +25,20 @@ export function DailyPortionRow({ productId }: { productId: string }) {
 }
 
 function PetPortion({ productId, pet }: { productId: string; pet: PetDetail }) {
+  const { t } = useTranslation('products');
   const portionQuery = useDailyPortion(productId, pet);
+  // One row, because the reviews below usually fail with it and show the error state.
+  if (hasFailedToLoad(portionQuery)) {
+    return (
+      <TouchableRow onPress={() => portionQuery.refetch()} style={{ paddingVertical: 0 }}>
+        <PetAvatar pet={pet} size={40} />
+        <RowLabel variant="label" label={t('portion.notLoaded', { petName: pet.name })} />
+        <Icon icon={RotateCw} size={18} color="textTertiary" />
+      </TouchableRow>
+    );
+  }
   return (
-    <QueryContent isCompact query={portionQuery} skeleton={<Skeleton height={40} />}>
+    <QueryContent query={portionQuery} skeleton={<Skeleton height={40} />}>
       {(portion) => <PortionSummary portion={portion} pet={pet} />}
     </QueryContent>
   );

@@ -3,7 +3,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 
 const NUTRIENT_NAME_WIDTHS = ['35%', '25%', '38%', '45%'] as const;
 
-export function ProductSkeleton({ includesOverview }: { includesOverview: boolean }) {
+export function ProductSkeleton({ includesOverview }: { includesOverview?: boolean }) {
   return (
     <>
       {includesOverview && <Skeleton height={300} radius={0} />}

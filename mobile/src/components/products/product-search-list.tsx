@@ -64,6 +64,7 @@ export function ProductSearchList({
         renderItem={renderProduct}
         emptyState={
           <EmptyState
+            isCompact={query !== ''}
             icon={SearchX}
             title={t('catalogue.empty.title')}
             message={t(query === '' ? 'picker.noSuggestionsMessage' : 'picker.emptyMessage')}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
@@ -16,12 +16,12 @@ interface EmptyStateProps {
   /** The next step, usually a `Button`. */
   action?: ReactNode;
   tone?: Tone;
-  /** A smaller form for one section of a screen. */
+  /** A smaller form that is not centered: for one section, or to stay above the keyboard. */
   isCompact?: boolean;
 }
 
 export function EmptyState({ icon, title, message, action, tone, isCompact }: EmptyStateProps) {
-  return (
+  const content = (
     <View style={[styles.container, isCompact ? styles.compact : styles.regular]}>
       <IconCircle icon={icon} tone={tone} size={isCompact ? 52 : 72} />
       <Column gap="xs" style={styles.text}>
@@ -35,11 +35,23 @@ export function EmptyState({ icon, title, message, action, tone, isCompact }: Em
       {action}
     </View>
   );
+  if (isCompact) return content;
+  // Enlarged text can make the content taller than a small screen.
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContent}
+    >
+      {content}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   container: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xl },
-  regular: { flexGrow: 1, gap: SPACING.lg, paddingVertical: 2 * SPACING.xl },
+  regular: { flexGrow: 1, gap: SPACING.lg, paddingVertical: SPACING.xxl },
   compact: { gap: SPACING.md, paddingVertical: SPACING.lg },
   text: { maxWidth: 300 },
 });

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { hasFailedToLoad, type QueryState } from '@/lib/query/query-state';
 
 import { Divider } from './divider';
 import { ErrorState } from './error-state';
 import { FLOATING_BUTTON_CLEARANCE } from './floating-button';
 import { NextPageFooter } from './next-page-footer';
-import type { QueryState } from './query-content';
 import { SkeletonGroup, SkeletonRow } from './skeleton';
 
 const SKELETON_ROW_COUNT = 6;
@@ -42,7 +42,7 @@ interface QueryListProps<Item> extends Pick<
   variant?: 'cards' | 'divided' | 'plain';
   hasFloatingButton?: boolean;
   isRefreshable?: boolean;
-  /** Refetches the queries that `header` shows, on pull-to-refresh. */
+  /** Refetches the queries that `header` shows, on pull-to-refresh and on retry. */
   onRefresh?: () => Promise<unknown>;
   ref?: Ref<FlashListRef<Item>>;
 }
@@ -64,10 +64,12 @@ export function QueryList<Item extends { id: string }>({
     () => (data ? collectItems('pages' in data ? data.pages : [data]) : []),
     [data],
   );
-  const refreshControl = useRefreshControl(
-    isRefreshable ? () => Promise.all([query.refetch(), onRefresh?.()]) : undefined,
-  );
+  const refreshControl = useRefreshControl(isRefreshable ? refetchQueries : undefined);
   const pagedQuery = 'fetchNextPage' in query && query.hasNextPage ? query : null;
+
+  function refetchQueries(): Promise<unknown> {
+    return Promise.all([query.refetch(), onRefresh?.()]);
+  }
 
   function loadNextPage(): void {
     if (pagedQuery && !pagedQuery.isFetchingNextPage && !pagedQuery.isFetchNextPageError) {
@@ -77,8 +79,7 @@ export function QueryList<Item extends { id: string }>({
 
   function renderPlaceholder(): ReactElement {
     if (data) return emptyState;
-    if (query.isError || query.isPaused)
-      return <ErrorState error={query.error} onRetry={query.refetch} />;
+    if (hasFailedToLoad(query)) return <ErrorState error={query.error} onRetry={refetchQueries} />;
     return (
       <SkeletonGroup repeatCount={SKELETON_ROW_COUNT} gap={variant === 'cards' ? 'md' : 'none'}>
         {skeleton}
@@ -110,6 +111,7 @@ export function QueryList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         ...(variant === 'cards' && styles.cardsContent),
+        ...(items.length === 0 && styles.emptyContent),
         paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.lg,
       }}
     />
@@ -134,5 +136,7 @@ const SEPARATORS = { cards: CardGap, divided: Divider, plain: undefined };
 
 const styles = StyleSheet.create({
   cardsContent: { paddingTop: SPACING.md, paddingHorizontal: GUTTER },
+  // Lets an empty or error state center itself, as it does on a screen without a list.
+  emptyContent: { flexGrow: 1 },
   cardGap: { height: SPACING.md },
 });

@@ -23,7 +23,9 @@ export function useRecommendationTarget(): { pet: PetDetail | undefined; species
 /** Without `segment`, the server ranks by breed if it can, and otherwise by age group. */
 export function useRecommendations(segment?: Segment, category?: ProductCategory) {
   const { pet, species } = useRecommendationTarget();
-  const arePetsLoading = usePets().isLoading;
+  const petsQuery = usePets();
+  // Only the first attempt is awaited: enabling this query again would repeat a failed request.
+  const arePetsLoading = petsQuery.isLoading && !petsQuery.isFetched;
   const query = pet ? { petId: pet.id, segment, category } : { species, category };
   return useQuery({
     ...listRecommendationsOptions({ query }),

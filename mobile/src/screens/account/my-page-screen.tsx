@@ -7,17 +7,23 @@ import { ProfileCard } from '@/components/account/profile-card';
 import { SettingsMenu } from '@/components/account/settings-menu';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { MyPetsCard } from '@/components/pets/my-pets-card';
+import { Card } from '@/components/ui/card';
 import { TabHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { SharedErrorState } from '@/components/ui/shared-error-state';
 import type { ScreenProps } from '@/constants/routes';
+import { useAccount } from '@/lib/account/use-account';
 import { useIsSignedIn } from '@/lib/auth/session-store';
+import { usePets } from '@/lib/pets/use-pets';
 import { refetchActiveQueries } from '@/lib/query/query-client';
+import { findSharedFailures } from '@/lib/query/query-state';
 
 export function MyPageScreen({ navigation }: ScreenProps<'MyPage'>) {
   const { t } = useTranslation(['account', 'common']);
   const isSignedIn = useIsSignedIn();
+  const failedQueries = findSharedFailures([useAccount(), usePets()]);
   const headerActions = (
     <>
       <NotificationBell />
@@ -35,8 +41,16 @@ export function MyPageScreen({ navigation }: ScreenProps<'MyPage'>) {
     >
       {isSignedIn ? (
         <ScrollContent gap="md" onRefresh={refetchActiveQueries}>
-          <ProfileCard />
-          <MyPetsCard />
+          {failedQueries.length > 0 ? (
+            <Card>
+              <SharedErrorState failedQueries={failedQueries} isCompact />
+            </Card>
+          ) : (
+            <>
+              <ProfileCard />
+              <MyPetsCard />
+            </>
+          )}
           <ActivityMenu />
           <SettingsMenu />
         </ScrollContent>

@@ -27,6 +27,15 @@ async function submitDefaultAmount() {
   await pressButton('Donate 100 points');
 }
 
+it('leads from a campaign that does not exist to the campaign list', async () => {
+  mockApiError('GET /campaigns/1', 404, 'NOT_FOUND');
+  await renderScreen('Campaign', { params });
+
+  await pressButton('See all campaigns');
+
+  expect(getCurrentRoute()?.name).toBe('Campaigns');
+});
+
 it('rounds progress down until the goal is reached', async () => {
   mockApi('GET /campaigns/1', buildCampaign({ raisedPoints: 49_900 }));
   await renderScreen('Campaign', { params });

@@ -9,12 +9,20 @@ import { Column } from '@/components/ui/layout';
 import { Logo } from '@/components/ui/logo';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { SharedErrorState } from '@/components/ui/shared-error-state';
+import { useRecentPosts } from '@/lib/community/post-queries';
 import { getDependencies } from '@/lib/dependencies';
 import { refetchActiveQueries } from '@/lib/query/query-client';
+import { findSharedFailures } from '@/lib/query/query-state';
+import { useRecommendations } from '@/lib/recommendations/use-recommendations';
+import { useWeeklyTrialEvents } from '@/lib/trials/trial-queries';
 
-/** Each section runs its own query, so sections load in parallel and fail separately. */
 export function HomeScreen() {
   const { AdSlot } = getDependencies();
+  const trialsQuery = useWeeklyTrialEvents();
+  const recommendationsQuery = useRecommendations();
+  const postsQuery = useRecentPosts();
+  const failedQueries = findSharedFailures([trialsQuery, recommendationsQuery, postsQuery]);
   return (
     <Screen header={<TabHeader title={<Logo />} actions={<NotificationBell />} />}>
       <ScrollContent gap="xl" padding="none" onRefresh={refetchActiveQueries}>
@@ -24,12 +32,13 @@ export function HomeScreen() {
           </Column>
           <ShortcutRow />
         </Column>
-        <WeeklyTrialsSection />
-        <RecommendationsSection />
+        <SharedErrorState failedQueries={failedQueries} />
+        {!failedQueries.includes(trialsQuery) && <WeeklyTrialsSection />}
+        {!failedQueries.includes(recommendationsQuery) && <RecommendationsSection />}
         <Column paddingHorizontal="lg">
           <AdSlot />
         </Column>
-        <RecentPostsSection />
+        {!failedQueries.includes(postsQuery) && <RecentPostsSection />}
       </ScrollContent>
     </Screen>
   );

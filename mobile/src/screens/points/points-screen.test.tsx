@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { PointEntryDetail } from '@/lib/api/generated/types.gen';
 import { buildAccount } from '@/test-support/builders';
@@ -64,6 +64,16 @@ it('keeps the balance when campaigns fail to load', async () => {
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeVisible();
   expect(await screen.findByText('1,250')).toBeVisible();
+});
+
+it('shows one error below the balance when campaigns and entries fail to load', async () => {
+  mockApiError('GET /campaigns', 500, 'INTERNAL_ERROR');
+  mockApiError('GET /points/entries', 500, 'INTERNAL_ERROR');
+  await renderPoints();
+
+  await screen.findByText('1,250');
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
+  expect(screen.getAllByText('We couldn’t load this')).toHaveLength(1);
 });
 
 it('asks a guest to sign in', async () => {

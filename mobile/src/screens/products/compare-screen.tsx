@@ -18,10 +18,12 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { StackHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column } from '@/components/ui/layout';
+import { NotFoundState } from '@/components/ui/not-found-state';
 import { Notice } from '@/components/ui/notice';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useSelectedPet } from '@/lib/pets/use-selected-pet';
 import {
   addToComparison,
@@ -37,6 +39,7 @@ const BASIS_ICONS = { dryMatter: Droplets, asFed: Tag, per100Kcal: Flame };
 export function CompareScreen() {
   const { t } = useTranslation('products');
   const pet = useSelectedPet();
+  const hasLargeText = useHasLargeText();
   const productIds = useCompareStore((state) => state.productIds);
   const productsQuery = useComparedProducts(productIds);
   const [basis, setBasis] = useState<ComparisonBasis>('dryMatter');
@@ -74,12 +77,22 @@ export function CompareScreen() {
           action={<Button icon={Plus} label={t('compare.add')} onPress={openPicker} />}
         />
       ) : (
-        <QueryContent query={productsQuery} skeleton={<ComparisonSkeleton />}>
+        <QueryContent
+          query={productsQuery}
+          skeleton={<ComparisonSkeleton />}
+          notFoundState={
+            <NotFoundState
+              title={t('compare.notFoundTitle')}
+              action={{ label: t('compare.restart'), onPress: clearComparison }}
+            />
+          }
+        >
           {(products) => (
             <ScrollContent
               padding="none"
               gap="none"
-              stickyHeaderIndices={[1]}
+              // Enlarged titles would cover most of the table.
+              stickyHeaderIndices={hasLargeText ? undefined : [1]}
               onRefresh={productsQuery.refetch}
             >
               <ComparisonPhotos products={products} onAddProduct={openPicker} />

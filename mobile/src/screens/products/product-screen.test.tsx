@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { PetDetail, ProductDetail } from '@/lib/api/generated/types.gen';
 import { buildAccount, buildPet } from '@/test-support/builders';
+import { pressButton } from '@/test-support/form-actions';
 import { mockApi, mockApiError } from '@/test-support/mock-api';
 import {
   buildNutrientRow,
@@ -30,6 +31,7 @@ function renderNutrientRow(overrides: Parameters<typeof buildNutrientRow>[0]) {
 }
 
 it('loads the product on retry after a failure', async () => {
+  mockApiError('GET /products/1', 500, 'INTERNAL_ERROR');
   await renderScreen('Product', { params: { productId: '1' } });
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
   mockApi('GET /products/1', buildProductDetail());
@@ -37,6 +39,34 @@ it('loads the product on retry after a failure', async () => {
   await userEvent.press(retryButton);
 
   expect(await screen.findByText('26.7% DM')).toBeOnTheScreen();
+});
+
+describe('when the product does not exist', () => {
+  beforeEach(async () => {
+    mockApiError('GET /products/1', 404, 'NOT_FOUND');
+    await renderScreen('Product', { params: { productId: '1' } });
+    await screen.findByText('We can’t find this product');
+  });
+
+  it('offers no retry', () => {
+    expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
+  });
+
+  it('leads to the catalogue', async () => {
+    await pressButton('Browse products');
+
+    expect(getCurrentRoute()?.name).toBe('Catalogue');
+  });
+});
+
+it.each([
+  ['dry', 'food-pack-dry'],
+  ['wet', 'food-pack-wet'],
+  [null, 'food-pack-unknown'],
+] as const)('illustrates food form %s without a photo as %s', async (foodForm, expectedTestId) => {
+  await renderProduct({ foodForm, imageUrls: [] });
+
+  expect(screen.getByTestId(expectedTestId)).toBeOnTheScreen();
 });
 
 describe('nutrition', () => {
@@ -174,6 +204,17 @@ describe('for the selected pet', () => {
     await renderProduct({}, [buildPet()]);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('loads a failed portion when its row is pressed', async () => {
+    mockApiError('GET /products/1/portion', 500, 'INTERNAL_ERROR');
+    await renderProduct({}, [buildPet()]);
+    const failedRow = await screen.findByText('We couldn’t load Mochi’s daily portion');
+    mockApi('GET /products/1/portion', { gramsPerDay: 182, kcalPerDay: 630, reason: null });
+
+    await userEvent.press(failedRow);
+
+    expect(await screen.findByText('About 182 g a day for Mochi')).toBeOnTheScreen();
   });
 });
 

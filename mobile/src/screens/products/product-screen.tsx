@@ -12,6 +12,7 @@ import {
   type Section,
   SectionedScrollView,
 } from '@/components/product-detail/sectioned-scroll-view';
+import { ProductNotFoundState } from '@/components/products/product-not-found-state';
 import { ProductReviewsSection } from '@/components/reviews/product-reviews-section';
 import { Divider } from '@/components/ui/divider';
 import { StackHeader } from '@/components/ui/header';
@@ -48,7 +49,7 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
   );
 
   function refreshProduct(): Promise<unknown> {
-    invalidateOperations(['listProductReviews']);
+    invalidateOperations(['listProductReviews', 'getDailyPortion']);
     return productQuery.refetch();
   }
 
@@ -56,25 +57,31 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
     <Screen
       header={<StackHeader title={areTabsPinned ? product?.name : undefined} actions={actions} />}
     >
-      <SectionedScrollView
-        header={
+      <QueryContent
+        query={{ ...productQuery, data: summary }}
+        skeleton={<ProductSkeleton includesOverview />}
+        notFoundState={<ProductNotFoundState />}
+      >
+        {(loadedSummary) => (
           <>
-            {summary && <ProductOverview product={summary} />}
-            <QueryContent
-              query={productQuery}
-              skeleton={<ProductSkeleton includesOverview={!summary} />}
-              isCompact={summary !== undefined}
-            >
-              {() => <Divider variant="band" />}
-            </QueryContent>
+            <SectionedScrollView
+              header={
+                <>
+                  <ProductOverview product={loadedSummary} />
+                  <QueryContent isCompact query={productQuery} skeleton={<ProductSkeleton />}>
+                    {() => <Divider variant="band" />}
+                  </QueryContent>
+                </>
+              }
+              sections={sections}
+              areTabsPinned={areTabsPinned}
+              onTabsPinnedChange={setAreTabsPinned}
+              onRefresh={refreshProduct}
+            />
+            {product && <ProductActionBar product={product} />}
           </>
-        }
-        sections={sections}
-        areTabsPinned={areTabsPinned}
-        onTabsPinnedChange={setAreTabsPinned}
-        onRefresh={refreshProduct}
-      />
-      {product && <ProductActionBar product={product} />}
+        )}
+      </QueryContent>
     </Screen>
   );
 }

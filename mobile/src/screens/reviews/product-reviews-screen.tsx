@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ProductNotFoundState } from '@/components/products/product-not-found-state';
 import { ProductReviewList } from '@/components/reviews/product-review-list';
 import { ReviewCardSkeleton } from '@/components/reviews/review-card';
 import { StackHeader } from '@/components/ui/header';
@@ -14,7 +15,11 @@ export function ProductReviewsScreen({ route }: ScreenProps<'ProductReviews'>) {
   const productQuery = useProduct(productId);
   return (
     <Screen header={<StackHeader title={t('title')} />}>
-      <QueryContent query={productQuery} skeleton={<ReviewCardSkeleton />}>
+      <QueryContent
+        query={productQuery}
+        skeleton={<ReviewCardSkeleton />}
+        notFoundState={<ProductNotFoundState />}
+      >
         {(product) => (
           <ProductReviewList
             product={product}
