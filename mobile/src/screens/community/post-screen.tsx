@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PostRowSkeleton } from '@/components/community/post-row';
 import { PostThread } from '@/components/community/post-thread';
 import { ContentMenu } from '@/components/reports/content-menu';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { StackHeader } from '@/components/ui/header';
+import { NotFoundState } from '@/components/ui/not-found-state';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { SkeletonRow } from '@/components/ui/skeleton';
@@ -24,24 +23,8 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
   useLiveUpdates('post', postId);
   useLiveUpdates('postComments', postId);
 
-  // Unlike other errors, this one replaces loaded content: the post was deleted or hidden.
-  if (getErrorCode(postQuery.error) === 'NOT_FOUND') {
-    return (
-      <Screen header={<StackHeader title={t('post.title')} />}>
-        <EmptyState
-          tone="neutral"
-          icon={MessageCircleOff}
-          title={t('post.unavailableTitle')}
-          message={t('post.unavailableMessage')}
-          action={
-            <Button variant="secondary" label={t('post.goBack')} onPress={navigation.goBack} />
-          }
-        />
-      </Screen>
-    );
-  }
-
-  const menu = postQuery.data && (
+  const isUnavailable = getErrorCode(postQuery.error) === 'NOT_FOUND';
+  const menu = postQuery.data && !isUnavailable && (
     <ContentMenu
       targetType="post"
       targetId={postId}
@@ -57,10 +40,17 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
       <PostRowSkeleton />
     </>
   );
+  const notFoundState = (
+    <NotFoundState
+      icon={MessageCircleOff}
+      title={t('post.unavailableTitle')}
+      message={t('post.unavailableMessage')}
+    />
+  );
 
   return (
     <Screen avoidsKeyboard header={<StackHeader title={t('post.title')} actions={menu} />}>
-      <QueryContent query={postQuery} skeleton={skeleton}>
+      <QueryContent query={postQuery} skeleton={skeleton} notFoundState={notFoundState}>
         {(post) => <PostThread key={post.id} post={post} onRefresh={postQuery.refetch} />}
       </QueryContent>
     </Screen>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberGate } from '@/components/auth/member-gate';
 import { PetForm } from '@/components/pets/pet-form';
-import { EmptyState } from '@/components/ui/empty-state';
 import { FormSkeleton } from '@/components/ui/form-skeleton';
 import { StackHeader } from '@/components/ui/header';
+import { NotFoundState } from '@/components/ui/not-found-state';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
@@ -47,6 +47,6 @@ function PetEditor({ pet, onSaved }: { pet: PetDetail | undefined; onSaved: () =
   return editedPet ? (
     <PetForm pet={editedPet} onSaved={onSaved} />
   ) : (
-    <EmptyState icon={PawPrint} title={t('notFound.title')} message={t('notFound.message')} />
+    <NotFoundState icon={PawPrint} title={t('notFound.title')} message={t('notFound.message')} />
   );
 }
