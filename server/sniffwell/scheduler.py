@@ -6,6 +6,7 @@ from datetime import UTC, datetime, timedelta
 from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.background import BackgroundScheduler
 
+from sniffwell.account.jobs import delete_pending_content
 from sniffwell.auth.jobs import delete_expired_credentials
 from sniffwell.core.dependencies import Dependencies
 from sniffwell.core.jobs import delete_expired_rate_limit_counters
@@ -32,6 +33,7 @@ JOB_INTERVALS: JobIntervals = {
     delete_expired_live_updates: timedelta(minutes=5),
     delete_expired_rate_limit_counters: timedelta(hours=1),
     delete_expired_uploads: timedelta(minutes=1),
+    delete_pending_content: timedelta(seconds=2),
     draw_due_trial_events: timedelta(seconds=10),
     refresh_search_index: timedelta(seconds=10),
     send_trial_notifications: timedelta(seconds=10),

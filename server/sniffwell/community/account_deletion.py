@@ -1,6 +1,6 @@
-"""The posts and comments of an account that is being deleted.
+"""The posts and comments of a deleted account.
 
-Other steps void its points and uploads.
+The caller has locked it, and voids its points and uploads.
 """
 
 from collections import Counter
@@ -13,32 +13,39 @@ from sniffwell.community.models import Comment, Post
 from sniffwell.community.search import unindex_posts
 from sniffwell.core.clock import Clock
 from sniffwell.core.content import ContentStatus
-from sniffwell.core.database import lock_rows
+from sniffwell.core.database import lock_rows, select_for_update
 from sniffwell.live_updates.models import LiveUpdateType
 from sniffwell.live_updates.service import publish_live_update
 
 
-def erase_community_data(
-    session: Session, clock: Clock, user_id: int, *, delete_content: bool
-) -> None:
-    """Remove the photos from the member's posts or, with delete_content, all that they wrote."""
-    if not delete_content:
-        session.execute(update(Post).where(Post.author_id == user_id).values(photo_urls=[]))
-        return
-    is_own_post, is_own_comment = Post.author_id == user_id, Comment.author_id == user_id
-    own_post_ids = session.scalars(select(Post.id).where(is_own_post)).all()
-    comments = session.execute(select(Comment.post_id, Comment.status).where(is_own_comment)).all()
-    visible_comment_counts = Counter(
-        post_id for post_id, status in comments if status is ContentStatus.VISIBLE
+def remove_post_photos(session: Session, author_id: int) -> None:
+    session.execute(update(Post).filter_by(author_id=author_id).values(photo_urls=[]))
+
+
+def delete_author_posts(session: Session, clock: Clock, author_id: int, max_count: int) -> int:
+    """Return the number of deleted posts."""
+    posts = session.scalars(
+        select_for_update(Post)
+        .filter_by(author_id=author_id)
+        .options(undefer(Post.search_text))
+        .order_by(Post.id)
+        .limit(max_count)
+    ).all()
+    for post in posts:
+        publish_live_update(session, clock, LiveUpdateType.POST, post.id)
+    unindex_posts(session, posts)
+    session.execute(delete(Post).where(Post.id.in_([post.id for post in posts])))
+    return len(posts)
+
+
+def delete_author_comments(session: Session, clock: Clock, author_id: int, max_count: int) -> int:
+    """Return the number of deleted comments."""
+    statement = select(Comment).filter_by(author_id=author_id).limit(max_count)
+    comments = session.scalars(statement).all()
+    visible_counts = Counter(
+        comment.post_id for comment in comments if comment.status is ContentStatus.VISIBLE
     )
-    post_ids = [*own_post_ids, *(comment.post_id for comment in comments)]
-    for post in lock_rows(session, Post, post_ids).values():
-        if post.author_id == user_id:
-            publish_live_update(session, clock, LiveUpdateType.POST, post.id)
-        else:
-            count_change = -visible_comment_counts[post.id]
-            record_comment_change(session, clock, post, count_change=count_change)
-    own_posts = select(Post).where(is_own_post).options(undefer(Post.search_text))
-    unindex_posts(session, session.scalars(own_posts))
-    session.execute(delete(Comment).where(is_own_comment))
-    session.execute(delete(Post).where(is_own_post))
+    for post in lock_rows(session, Post, [comment.post_id for comment in comments]).values():
+        record_comment_change(session, clock, post, count_change=-visible_counts[post.id])
+    session.execute(delete(Comment).where(Comment.id.in_([comment.id for comment in comments])))
+    return len(comments)

@@ -18,10 +18,8 @@ def list_reported_author_ids(session: Session, reporter_id: int) -> Sequence[int
     ).all()
 
 
-def erase_report_data(
-    session: Session, clock: Clock, user_id: int, *, delete_content: bool
-) -> None:
-    """Delete the member's reports and, with delete_content, those that quote their content."""
+def erase_report_data(session: Session, clock: Clock, user_id: int) -> None:
+    """Delete the reports that the member made."""
     open_reports = select(Report).filter_by(reporter_id=user_id, status=ReportStatus.OPEN)
     for report in session.scalars(open_reports).all():
         publish_live_update(session, clock, LiveUpdateType.REPORT_QUEUE, report.id)
@@ -29,8 +27,11 @@ def erase_report_data(
             # An anonymous row keeps the content in the queue until a moderator decides.
             report.reporter_id = report.detail = None
     session.execute(delete(Report).where(Report.reporter_id == user_id))
-    if delete_content:
-        session.execute(delete(Report).where(Report.author_id == user_id))
+
+
+def delete_reports_on_author(session: Session, author_id: int) -> None:
+    """Delete the reports that quote the locked author's content."""
+    session.execute(delete(Report).where(Report.author_id == author_id))
 
 
 def _is_last_report_on_hidden_content(session: Session, report: Report) -> bool:

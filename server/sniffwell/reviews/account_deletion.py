@@ -1,4 +1,4 @@
-"""The reviews of an account that is being deleted. Other steps void its points and uploads."""
+"""The reviews of a deleted account. The caller has locked it, and voids its points and uploads."""
 
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
@@ -8,16 +8,16 @@ from sniffwell.reviews.aggregates import remove_from_aggregates
 from sniffwell.reviews.models import Review
 
 
-def erase_review_data(session: Session, author_id: int, *, delete_content: bool) -> None:
-    if delete_content:
-        _delete_reviews(session, author_id)
-    session.execute(update(Review).where(Review.author_id == author_id).values(photo_urls=[]))
+def remove_review_photos(session: Session, author_id: int) -> None:
+    session.execute(update(Review).filter_by(author_id=author_id).values(photo_urls=[]))
 
 
-def _delete_reviews(session: Session, author_id: int) -> None:
-    is_own_review = Review.author_id == author_id
-    reviews = session.scalars(select(Review).where(is_own_review)).all()
+def delete_author_reviews(session: Session, author_id: int, max_count: int) -> int:
+    """Return the number of deleted reviews."""
+    reviews = session.scalars(select(Review).filter_by(author_id=author_id).limit(max_count)).all()
+    # The session holds objects weakly. This reference keeps Review.product from loading them again.
     products = lock_products(session, [review.product_id for review in reviews])
     if products:
         remove_from_aggregates(session, [review for review in reviews if not review.is_hidden])
-        session.execute(delete(Review).where(is_own_review))
+        session.execute(delete(Review).where(Review.id.in_([review.id for review in reviews])))
+    return len(reviews)

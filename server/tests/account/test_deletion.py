@@ -21,6 +21,7 @@ DELETED_REFERENCES = {
     "blocks.blocked_id",
     "blocks.blocker_id",
     "catalogue_requests.user_id",
+    "content_deletions.user_id",
     "idempotency_records.user_id",
     "inquiries.user_id",
     "notifications.user_id",

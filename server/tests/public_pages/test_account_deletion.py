@@ -1,5 +1,6 @@
 import pytest
 
+from sniffwell.account.jobs import delete_pending_content
 from tests.support.community import create_post
 from tests.support.sign_in import build_wrong_code
 
@@ -33,11 +34,12 @@ def test_address_case_is_ignored(client, member, emailed_code):
 
 @pytest.mark.parametrize(("fields", "expected_status"), [({}, 200), ({"deleteContent": "on"}, 404)])
 def test_checkbox_decides_whether_content_is_deleted(
-    client, member, emailed_code, fields, expected_status
+    client, member, dependencies, emailed_code, fields, expected_status
 ):
     post = create_post(member)
 
     submit_code(client, member.email, emailed_code, **fields)
+    delete_pending_content(dependencies)
 
     assert client.get(f"/posts/{post['id']}").status_code == expected_status
 
