@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
@@ -57,6 +58,8 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # The server also starts while the database is unreachable; the job then builds the index.
     with suppress(DBAPIError):
         refresh_search_index(app.state.dependencies)
+    # Each full garbage collection would otherwise pause all requests to scan the modules and index.
+    gc.freeze()
     app.state.scheduler.start()
     yield
     app.state.scheduler.shutdown()

@@ -1,7 +1,5 @@
 """The production entry point: uvicorn sniffwell.main:app."""
 
-import gc
-
 from sniffwell.application import create_app
 from sniffwell.core.clock import Clock
 from sniffwell.core.database import DATABASE_TIMEOUT_SECONDS, connect_to_mysql
@@ -23,5 +21,3 @@ app = create_app(
         media_storage=DirectoryMediaStorage(MediaSettings().media_directory),
     )
 )
-# A full garbage collection would otherwise pause all requests to scan every imported module.
-gc.freeze()

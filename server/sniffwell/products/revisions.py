@@ -11,6 +11,7 @@ from sniffwell.products.models import CatalogueRevision, Product
 
 _CHANGED_IDS_KEY = "changed_product_ids"
 _SELECT_REVISION = select(CatalogueRevision.epoch, CatalogueRevision.number)
+_INCREMENT_REVISION = update(CatalogueRevision).values(number=CatalogueRevision.number + 1)
 
 
 class Revision(NamedTuple):
@@ -39,14 +40,13 @@ def _assign_revision_number(session: Session) -> None:
     if session.in_nested_transaction() or not session.info.get(_CHANGED_IDS_KEY):
         return
     session.flush()
-    if get_revision(session).number == 0:
+    while not session.connection().execute(_INCREMENT_REVISION).rowcount:
         session.execute(
             insert(CatalogueRevision)
             .values(id=1, epoch=uuid4().hex, number=0)
             .prefix_with("IGNORE", dialect="mysql")
             .prefix_with("OR IGNORE", dialect="sqlite")
         )
-    session.execute(update(CatalogueRevision).values(number=CatalogueRevision.number + 1))
     session.execute(
         update(Product)
         .where(Product.id.in_(session.info.pop(_CHANGED_IDS_KEY)))

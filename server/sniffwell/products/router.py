@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Request
+from fastapi import APIRouter, Query, Request, Response
 
 from sniffwell.auth.dependencies import CurrentUser
 from sniffwell.core.dependencies import AppClock, AppDependencies, RequestSession
@@ -24,12 +24,13 @@ from sniffwell.products.search.batching import SearchBatcher
 router = APIRouter(tags=["products"])
 
 
-@router.get("/products")
+@router.get("/products", response_model=ProductPage)
 async def list_products(
     search: Annotated[ProductSearch, Query()], request: Request, dependencies: AppDependencies
-) -> ProductPage:
+) -> Response:
     batcher: SearchBatcher = request.app.state.search_batcher
-    return await batcher.search_products(dependencies.database, search)
+    page_json = await batcher.find_page_json(dependencies.database, search)
+    return Response(page_json, media_type="application/json")
 
 
 @router.get("/products/{id}")

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from sniffwell.audit_log.models import AuditAction
 from sniffwell.core.clock import Clock
-from sniffwell.core.database import lock_row
+from sniffwell.core.database import get_row, lock_row
 from sniffwell.core.error_codes import ErrorCode
 from sniffwell.core.errors import ApiError
 from sniffwell.trials.audit import record_event_action
@@ -18,7 +18,8 @@ from sniffwell.trials.errors import TrialStatusError
 from sniffwell.trials.models import TrialApplication, TrialEvent
 from sniffwell.trials.review_obligations import schedule_review_notifications
 from sniffwell.trials.statuses import has_deadline_passed
-from sniffwell.users.service import lock_users
+from sniffwell.users.models import User
+from sniffwell.users.service import lock_user_ids
 
 ELIGIBILITY_BATCH_SIZE = 20
 
@@ -26,7 +27,7 @@ ELIGIBILITY_BATCH_SIZE = 20
 def draw_as_moderator(
     session: Session, clock: Clock, moderator_id: int, event_id: int
 ) -> TrialEvent:
-    users = lock_users(session, [moderator_id, *_list_applicant_ids(session, event_id)])
+    lock_user_ids(session, [moderator_id, *_list_applicant_ids(session, event_id)])
     event = lock_row(session, TrialEvent, event_id)
     if event.drawn_at is not None:
         raise ApiError(ErrorCode.ALREADY_DECIDED, f"event_id={event.id} is drawn already")
@@ -36,7 +37,7 @@ def draw_as_moderator(
     record_event_action(
         session,
         clock,
-        users[moderator_id],
+        get_row(session, User, moderator_id),
         AuditAction.TRIAL_WINNERS_DRAWN,
         event,
         before={},
@@ -46,7 +47,7 @@ def draw_as_moderator(
 
 
 def draw_unless_drawn(session: Session, clock: Clock, event_id: int) -> None:
-    lock_users(session, _list_applicant_ids(session, event_id))
+    lock_user_ids(session, _list_applicant_ids(session, event_id))
     event = lock_row(session, TrialEvent, event_id)
     if event.drawn_at is None:
         _draw_winners(session, clock, event)

@@ -17,6 +17,13 @@ def lock_users(session: Session, user_ids: Iterable[int]) -> dict[int, User]:
     return lock_rows(session, User, user_ids)
 
 
+def lock_user_ids(session: Session, user_ids: Iterable[int]) -> None:
+    """Take the locks of lock_users without loading the rows."""
+    statement = select(User.id).where(User.id.in_(user_ids)).order_by(User.id).with_for_update()
+    # A secondary index could answer this query, and would take the locks in another order.
+    session.execute(statement.with_hint(User, "FORCE INDEX (PRIMARY)", "mysql"))
+
+
 def lock_user(session: Session, user_id: int) -> User:
     return lock_row(session, User, user_id)
 

@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from sniffwell.core.concurrency import ConcurrencyLimit
 from sniffwell.core.database import Database
-from sniffwell.products.schemas import ProductPage, ProductSearch
+from sniffwell.products.schemas import ProductSearch
 from sniffwell.products.search.service import run_searches
 
 MAX_BATCH_SIZE = 20
@@ -13,7 +13,7 @@ MAX_BATCH_SIZE = 20
 
 class _Batch(NamedTuple):
     searches: list[ProductSearch]
-    task: asyncio.Task[list[ProductPage]]
+    task: asyncio.Task[list[bytes]]
 
 
 class SearchBatcher:
@@ -23,7 +23,7 @@ class SearchBatcher:
         self._limit = ConcurrencyLimit("search", max_count=1)
         self._open_batch: _Batch | None = None
 
-    async def search_products(self, database: Database, search: ProductSearch) -> ProductPage:
+    async def find_page_json(self, database: Database, search: ProductSearch) -> bytes:
         if self._open_batch is None or len(self._open_batch.searches) >= MAX_BATCH_SIZE:
             searches: list[ProductSearch] = []
             task = asyncio.create_task(self._run_batch(database, searches))
@@ -34,9 +34,7 @@ class SearchBatcher:
         # A cancelled request must not cancel the other searches of its batch.
         return (await asyncio.shield(task))[index]
 
-    async def _run_batch(
-        self, database: Database, searches: list[ProductSearch]
-    ) -> list[ProductPage]:
+    async def _run_batch(self, database: Database, searches: list[ProductSearch]) -> list[bytes]:
         try:
             async with self._limit.acquire_slot():
                 # A search that joined after the revision was read could miss a committed write.

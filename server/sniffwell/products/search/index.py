@@ -16,7 +16,6 @@ class IndexedProduct(NamedTuple):
     """The columns of Product that the index reads."""
 
     id: int
-    revision_number: int
     search_text: str
     category: ProductCategory
     species: ProductSpecies
@@ -24,11 +23,6 @@ class IndexedProduct(NamedTuple):
     allergen_names: str
     review_count: int
     rating_score: float
-
-
-class ProductRevision(NamedTuple):
-    id: int
-    revision_number: int
 
 
 _SORT_KEYS: dict[ProductSort, Callable[[IndexedProduct], SortKey]] = {
@@ -40,14 +34,12 @@ _SORT_KEYS: dict[ProductSort, Callable[[IndexedProduct], SortKey]] = {
 
 class ProductIndex:
     def __init__(self) -> None:
-        self._revision_numbers: dict[int, int] = {}
         self._all_products_bitmap = 0
         self._words = WordIndex()
         self._facets = FacetIndex()
         self._orders = {sort: SortOrder() for sort in ProductSort}
 
     def update_products(self, rows: Sequence[IndexedProduct]) -> None:
-        self._revision_numbers.update({row.id: row.revision_number for row in rows})
         self._all_products_bitmap |= build_bitmap([row.id for row in rows])
         self._words.update_texts({row.id: row.search_text for row in rows})
         self._facets.update_facets({row.id: _list_facets(row) for row in rows})
@@ -56,16 +48,15 @@ class ProductIndex:
 
     def find_page(
         self, search: ProductSearch, barcode_product_id: int | None
-    ) -> tuple[list[ProductRevision], int]:
-        """Return the products on search.page and the number of matches on all pages."""
+    ) -> tuple[list[int], int]:
+        """Return the product ids on search.page and the number of matches on all pages."""
         bitmap = self._match_query(search.query)
-        if barcode_product_id in self._revision_numbers:
-            bitmap |= build_bitmap([barcode_product_id])
+        if barcode_product_id is not None:
+            bitmap |= build_bitmap([barcode_product_id]) & self._all_products_bitmap
         bitmap &= self._match_filters(search)
         stop = search.page * PAGE_SIZE
         product_ids = self._orders[search.sort].slice_members(bitmap, stop - PAGE_SIZE, stop)
-        page = [ProductRevision(id, self._revision_numbers[id]) for id in product_ids]
-        return page, bitmap.bit_count()
+        return product_ids, bitmap.bit_count()
 
     def _match_query(self, query: str) -> int:
         bitmap = self._all_products_bitmap

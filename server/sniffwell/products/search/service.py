@@ -5,11 +5,11 @@ Each search first compares the catalogue revision and loads the products that ch
 reflects every committed write, whichever process made it.
 """
 
-from collections import OrderedDict
 from collections.abc import Sequence
 from threading import Lock
 
-from sqlalchemy import bindparam, select
+from pydantic_core import to_json
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sniffwell.core.pagination import PAGE_SIZE
@@ -17,37 +17,14 @@ from sniffwell.products.barcodes import parse_barcode
 from sniffwell.products.models import Product
 from sniffwell.products.revisions import Revision, get_revision
 from sniffwell.products.schemas import ProductPage, ProductSearch, ProductSummary
-from sniffwell.products.search.index import IndexedProduct, ProductIndex, ProductRevision
+from sniffwell.products.search.index import IndexedProduct, ProductIndex
 
-SUMMARY_CACHE_SIZE = 10_000
+FETCH_BATCH_SIZE = 1000
 
-_INDEX_COLUMNS = [getattr(Product, name) for name in IndexedProduct._fields]
-_SUMMARY_COLUMNS = [getattr(Product, name) for name in ProductSummary.model_fields]
-_SELECT_SUMMARIES = select(*_SUMMARY_COLUMNS).where(Product.id.in_(bindparam("ids")))
-
-
-class _SummaryCache:
-    """The most recently used summaries. A changed product has a new key, so none is stale."""
-
-    def __init__(self) -> None:
-        self._lock = Lock()
-        self._summaries: OrderedDict[ProductRevision, ProductSummary] = OrderedDict()
-
-    def load_summaries(
-        self, session: Session, keys: Sequence[ProductRevision]
-    ) -> list[ProductSummary]:
-        with self._lock:
-            summaries = {key.id: self._summaries[key] for key in keys if key in self._summaries}
-        if missing_ids := [key.id for key in keys if key.id not in summaries]:
-            rows = session.connection().execute(_SELECT_SUMMARIES, {"ids": missing_ids}).all()
-            summaries |= {row.id: ProductSummary.model_validate(row) for row in rows}
-        with self._lock:
-            for key in keys:
-                self._summaries[key] = summaries[key.id]
-                self._summaries.move_to_end(key)
-            while len(self._summaries) > SUMMARY_CACHE_SIZE:
-                self._summaries.popitem(last=False)
-        return [summaries[key.id] for key in keys]
+_COLUMN_NAMES = list(dict.fromkeys([*IndexedProduct._fields, *ProductSummary.model_fields]))
+_SELECT_PRODUCTS = select(*(getattr(Product, name) for name in _COLUMN_NAMES))
+# The JSON of a ProductPage.
+_PAGE_TEMPLATE = b'{"items":[%b],"nextPage":%b,"totalCount":%b}'
 
 
 class _CatalogueReplica:
@@ -60,7 +37,8 @@ class _CatalogueReplica:
     def _reset(self, epoch: str) -> None:
         self._revision = Revision(epoch, number=-1)
         self._index = ProductIndex()
-        self._summary_cache = _SummaryCache()
+        # As JSON, a summary takes a fraction of a model's memory and is serialized only once.
+        self._summary_json_by_id: dict[int, bytes] = {}
 
     def load_changes(self, session: Session) -> None:
         if get_revision(session) == self._revision:
@@ -70,21 +48,25 @@ class _CatalogueReplica:
             revision = get_revision(session)
             if revision.epoch != self._revision.epoch or revision.number < self._revision.number:
                 self._reset(revision.epoch)
-            rows = session.execute(
-                select(*_INDEX_COLUMNS).where(Product.revision_number > self._revision.number)
-            )
-            self._index.update_products([IndexedProduct(*row) for row in rows])
+            self._load_changed_products(session)
             self._revision = revision
 
-    def find_page(self, session: Session, search: ProductSearch) -> ProductPage:
+    def _load_changed_products(self, session: Session) -> None:
+        statement = _SELECT_PRODUCTS.where(Product.revision_number > self._revision.number)
+        products = []
+        for row in session.execute(statement.execution_options(yield_per=FETCH_BATCH_SIZE)):
+            products.append(IndexedProduct(*row[: len(IndexedProduct._fields)]))
+            self._summary_json_by_id[row.id] = to_json(ProductSummary(**row._asdict()))
+        self._index.update_products(products)
+
+    def find_page_json(self, session: Session, search: ProductSearch) -> bytes:
         barcode_product_id = _find_barcode_product_id(session, search.query)
         with self._lock:
-            keys, total_count = self._index.find_page(search, barcode_product_id)
-        return ProductPage(
-            items=self._summary_cache.load_summaries(session, keys),
-            next_page=search.page + 1 if search.page * PAGE_SIZE < total_count else None,
-            total_count=total_count if search.page == 1 else None,
-        )
+            product_ids, match_count = self._index.find_page(search, barcode_product_id)
+            items = b",".join(self._summary_json_by_id[id] for id in product_ids)
+        next_page = search.page + 1 if search.page * PAGE_SIZE < match_count else None
+        total_count = match_count if search.page == 1 else None
+        return _PAGE_TEMPLATE % (items, to_json(next_page), to_json(total_count))
 
 
 _replica = _CatalogueReplica()
@@ -95,13 +77,13 @@ def update_search_index(session: Session) -> None:
 
 
 def search_products(session: Session, search: ProductSearch) -> ProductPage:
-    return run_searches(session, [search])[0]
+    return ProductPage.model_validate_json(run_searches(session, [search])[0])
 
 
-def run_searches(session: Session, searches: Sequence[ProductSearch]) -> list[ProductPage]:
-    """Return one page per search. session must have no uncommitted product changes."""
+def run_searches(session: Session, searches: Sequence[ProductSearch]) -> list[bytes]:
+    """Return each search's ProductPage as JSON. session has no uncommitted product changes."""
     update_search_index(session)
-    return [_replica.find_page(session, search) for search in searches]
+    return [_replica.find_page_json(session, search) for search in searches]
 
 
 def _find_barcode_product_id(session: Session, query: str) -> int | None:
