@@ -31,6 +31,8 @@ def delete_author_posts(session: Session, clock: Clock, author_id: int, max_coun
         .order_by(Post.id)
         .limit(max_count)
     ).all()
+    if not posts:
+        return 0
     for post in posts:
         publish_live_update(session, clock, LiveUpdateType.POST, post.id)
     unindex_posts(session, posts)
@@ -42,6 +44,8 @@ def delete_author_comments(session: Session, clock: Clock, author_id: int, max_c
     """Return the number of deleted comments."""
     statement = select(Comment).filter_by(author_id=author_id).limit(max_count)
     comments = session.scalars(statement).all()
+    if not comments:
+        return 0
     visible_counts = Counter(
         comment.post_id for comment in comments if comment.status is ContentStatus.VISIBLE
     )

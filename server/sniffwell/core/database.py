@@ -84,7 +84,7 @@ def select_for_update(model: type[ModelT]) -> Select[ModelT]:
 
 def lock_rows(session: Session, model: type[ModelT], row_ids: Iterable[int]) -> dict[int, ModelT]:
     """Lock the rows in ascending id order and return them by id. Missing ids are omitted."""
-    unique_ids = list(set(row_ids))
+    unique_ids = set(row_ids)
     if not unique_ids:
         return {}
     id_column = class_mapper(model).primary_key[0]

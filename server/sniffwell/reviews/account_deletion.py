@@ -15,9 +15,11 @@ def remove_review_photos(session: Session, author_id: int) -> None:
 def delete_author_reviews(session: Session, author_id: int, max_count: int) -> int:
     """Return the number of deleted reviews."""
     reviews = session.scalars(select(Review).filter_by(author_id=author_id).limit(max_count)).all()
-    # The session holds objects weakly. This reference keeps Review.product from loading them again.
+    if not reviews:
+        return 0
     products = lock_products(session, [review.product_id for review in reviews])
-    if products:
-        remove_from_aggregates(session, [review for review in reviews if not review.is_hidden])
-        session.execute(delete(Review).where(Review.id.in_([review.id for review in reviews])))
+    for review in reviews:
+        review.product = products[review.product_id]
+    remove_from_aggregates(session, [review for review in reviews if not review.is_hidden])
+    session.execute(delete(Review).where(Review.id.in_([review.id for review in reviews])))
     return len(reviews)
