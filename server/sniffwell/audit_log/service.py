@@ -49,8 +49,12 @@ def list_audit_entries(session: Session, cursor: str | None) -> AuditEntryPage:
 
 
 def anonymize_member_entries(session: Session, user_id: int) -> None:
-    """Erase the nickname and the reason from the entries whose subject is the member."""
-    member_actions = [AuditAction.MEMBER_SUSPENDED, AuditAction.MEMBER_REINSTATED]
+    """Erase the nickname and the snapshots from the entries whose subject is the member."""
+    member_actions = [
+        AuditAction.MEMBER_SUSPENDED,
+        AuditAction.MEMBER_REINSTATED,
+        AuditAction.TRIAL_DUE_DATE_EXTENDED,
+    ]
     session.execute(
         update(AuditEntry)
         .where(AuditEntry.subject_id == user_id, AuditEntry.action.in_(member_actions))

@@ -5,12 +5,12 @@ from datetime import timedelta
 from sqlalchemy.orm import Session
 
 from sniffwell.audit_log.models import AuditAction
+from sniffwell.audit_log.service import record_moderator_action
 from sniffwell.core.clock import Clock
 from sniffwell.core.database import get_row, lock_row
 from sniffwell.core.error_codes import ErrorCode
 from sniffwell.core.errors import ApiError
 from sniffwell.notifications.models import NotificationType
-from sniffwell.trials.audit import record_event_action
 from sniffwell.trials.errors import TrialStatusError
 from sniffwell.trials.models import TrialApplication
 from sniffwell.trials.notifications import notify_applicant
@@ -29,7 +29,7 @@ def extend_due_date(
 ) -> TrialApplication:
     """Move the due date into the future, which also lifts the bar that is derived from it."""
     winner_id = get_row(session, TrialApplication, application_id).user_id
-    moderator = lock_users(session, [moderator_id, winner_id])[moderator_id]
+    users = lock_users(session, [moderator_id, winner_id])
     application = lock_row(session, TrialApplication, application_id)
     status = get_announced_status(clock, application)
     if status not in (TrialApplicationStatus.SELECTED, TrialApplicationStatus.OVERDUE):
@@ -47,14 +47,15 @@ def extend_due_date(
     application.review_due_at = extended_from + timedelta(days=extension.day_count)
     schedule_review_notifications(application)
     notify_applicant(session, clock, application, NotificationType.TRIAL_DUE_DATE_EXTENDED)
-    record_event_action(
+    record_moderator_action(
         session,
         clock,
-        moderator,
+        users[moderator_id],
         AuditAction.TRIAL_DUE_DATE_EXTENDED,
-        application.event,
-        before={"userId": str(winner_id), "reviewDueAt": extension.review_due_at},
-        after={"userId": str(winner_id), "reviewDueAt": application.review_due_at},
+        subject_id=winner_id,
+        subject_title=users[winner_id].nickname or "",
+        before={"reviewDueAt": extension.review_due_at},
+        after={"eventTitle": application.event.title, "reviewDueAt": application.review_due_at},
     )
     session.flush()
     return application

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from tests.support.concurrency import count_status_codes, run_in_parallel
 from tests.support.members import create_moderator
+from tests.support.moderation import list_audit_entries
 from tests.support.notifications import list_notification_types
 from tests.support.responses import get_body, get_error
 from tests.support.trials import (
@@ -40,6 +41,26 @@ def test_extension_notifies_the_winner_and_moves_the_reminder(
         "trialReviewDueSoon",
         "trialSelected",
     ]
+
+
+def test_audit_entry_of_an_extension_names_the_winner(member, moderator, won_application):
+    member.put("/me", json={"nickname": "Robin", "photoUrl": None})
+
+    post_extension(moderator, won_application)
+
+    entry = list_audit_entries(moderator)[0]
+    assert (entry["action"], entry["subjectTitle"]) == ("trialDueDateExtended", "Robin")
+
+
+def test_account_deletion_erases_the_winner_from_the_audit_entry(
+    member, moderator, won_application
+):
+    post_extension(moderator, won_application)
+
+    member.delete("/me")
+
+    entry = list_audit_entries(moderator)[0]
+    assert (entry["action"], entry["subjectTitle"]) == ("trialDueDateExtended", "")
 
 
 def test_two_moderators_extend_once(client, member, moderator, won_application):

@@ -72,6 +72,7 @@ export const FIELD_FORMATTERS = {
   sourceUrl: formatTexts,
   illustration: buildFormatter((name) => capitalizeFirstLetter(name.replaceAll('-', ' '))),
   featured: formatBooleans,
+  eventTitle: formatTexts,
   productName: formatTexts,
   conditions: formatTexts,
   slots: formatCounts,
