@@ -36,9 +36,7 @@ export const PostRow = memo(function PostRow({ post }: { post: PostSummary }) {
       {post.hiddenReason && <HiddenBadge reason={post.hiddenReason} />}
       <Row gap="md" align="flex-start">
         <Column fill gap="xs">
-          <Text variant="row" numberOfLines={2}>
-            {post.title}
-          </Text>
+          <Text variant="row">{post.title}</Text>
           <Text variant="label" weight="regular" color="textSecondary" numberOfLines={2}>
             {post.body.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}
           </Text>

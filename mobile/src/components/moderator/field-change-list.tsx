@@ -29,22 +29,26 @@ export function FieldChangeList({ changes, emptyMessage }: FieldChangeListProps)
 }
 
 function FieldChangeRow({ change: { name, label, before, after } }: { change: FieldChange }) {
-  const isInline = [before ?? [], after].every(
-    (texts) => texts.join(ITEM_SEPARATOR).length <= MAX_INLINE_TEXT_LENGTH,
-  );
-  const Layout = isInline ? Row : Column;
   if (before === null) {
     return (
-      <Layout accessible testID={`change-${name}`} gap={isInline ? 'lg' : 'xxs'}>
+      <Row
+        accessible
+        testID={`change-${name}`}
+        wrap
+        justify="space-between"
+        style={{ columnGap: SPACING.lg }}
+      >
         <Text variant="label" weight="regular" color="textSecondary">
           {label}
         </Text>
-        <Text fill={isInline} align={isInline ? 'right' : undefined}>
-          {after.join(ITEM_SEPARATOR)}
-        </Text>
-      </Layout>
+        <Text>{after.join(ITEM_SEPARATOR)}</Text>
+      </Row>
     );
   }
+  const isInline = [before, after].every(
+    (texts) => texts.join(ITEM_SEPARATOR).length <= MAX_INLINE_TEXT_LENGTH,
+  );
+  const Layout = isInline ? Row : Column;
   return (
     <Column accessible testID={`change-${name}`} gap="xs">
       <Text variant="label">{label}</Text>

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
-import { RowLabel } from '@/components/ui/row-label';
+import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { DeliveryAddressDetail, TrialApplicant } from '@/lib/api/generated/types.gen';
 import { formatDateTime } from '@/lib/text/format-date';
@@ -27,12 +26,15 @@ export function ApplicantCard({ applicant, isAnnounced }: ApplicantCardProps) {
     <Card testID="applicant-card">
       <Row gap="md">
         <Avatar name={nickname} photoUrl={user.photoUrl} size={40} />
-        <RowLabel
-          variant="row"
-          label={nickname}
-          description={petName ? t('pet', { petName, breedName }) : t('petRemoved')}
-        />
-        {status !== 'applied' && <ApplicationStatusBadge status={status} />}
+        <Column fill gap="xxs">
+          <Row wrap gap="xs" justify="space-between">
+            <Text variant="row">{nickname}</Text>
+            {status !== 'applied' && <ApplicationStatusBadge status={status} />}
+          </Row>
+          <Text variant="hint" color="textTertiary">
+            {petName ? t('pet', { petName, breedName }) : t('petRemoved')}
+          </Text>
+        </Column>
       </Row>
       {applicant.message ? <Text color="textSecondary">{applicant.message}</Text> : null}
       {applicant.acceptsDeliveryAddress && (

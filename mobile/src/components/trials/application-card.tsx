@@ -22,9 +22,7 @@ export function ApplicationCard({ application }: { application: TrialApplication
         <ProductImage product={event.product} size={64} />
         <Column fill gap="xs">
           <ApplicationStatusBadge status={status} />
-          <Text variant="row" numberOfLines={3}>
-            {event.title}
-          </Text>
+          <Text variant="row">{event.title}</Text>
         </Column>
         <Icon icon={ChevronRight} color="textTertiary" />
       </TouchableRow>

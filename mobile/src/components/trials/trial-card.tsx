@@ -32,7 +32,7 @@ export function TrialCard({ event, onPress, badge, variant, style }: TrialCardPr
             <EventStatusBadge event={event} />
             {badge}
           </Row>
-          <Text variant="row" weight="bold" numberOfLines={3}>
+          <Text variant="row" weight="bold">
             {event.title}
           </Text>
           <Text variant="hint" color="textSecondary">

@@ -48,7 +48,7 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>) {
         onChange={setBoardTab}
       />
       <Row gap="sm" paddingHorizontal="lg">
-        <Text variant="hint" color="textTertiary" numberOfLines={1} fill>
+        <Text variant="hint" color="textTertiary" fill>
           {t(`boardDescriptions.${boardTab}`)}
         </Text>
         <OptionMenu
