@@ -9,19 +9,20 @@ import { ProductForm } from '@/components/product-form/product-form';
 import { ProductRow } from '@/components/products/product-row';
 import { Divider } from '@/components/ui/divider';
 import { Notice } from '@/components/ui/notice';
+import { RestoredDraftNotice } from '@/components/ui/restored-draft-notice';
 import { TextField } from '@/components/ui/text-field';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useDraftForm } from '@/hooks/use-draft-form';
 import type { CatalogueRequestType, ProductDetail } from '@/lib/api/generated/types.gen';
 import { useCreateCatalogueRequest } from '@/lib/catalogue-requests/request-mutations';
 import { showToast } from '@/lib/feedback/toast';
 import { navigationRef } from '@/lib/navigation/navigation-ref';
 import { hasBarcodeFormat } from '@/lib/product-form/barcode-lookup';
 import {
+  buildProductFormSchema,
   buildProductFormValues,
   MAX_NOTE_LENGTH,
   type ProductFormOutput,
 } from '@/lib/product-form/product-form-schema';
-import { useProductForm } from '@/lib/product-form/use-product-form';
 
 import { REQUEST_TYPE_ICONS } from './request-type-icons';
 
@@ -35,25 +36,29 @@ interface RequestFormProps {
 }
 
 export function RequestForm({ type, initialProduct, query }: RequestFormProps) {
-  const { t } = useTranslation('catalogue-requests');
+  const { t } = useTranslation(['catalogue-requests', 'ui']);
   const navigation = useNavigation();
   // Changes are measured against these values, so a refetch must not replace them.
   const [product] = useState(initialProduct);
-  const form = useProductForm({
-    ...buildProductFormValues(product),
-    ...(query && (hasBarcodeFormat(query) ? { barcode: query } : { name: query })),
+  // A draft of an earlier version would ask to revert the edits that followed it.
+  const productKey = product ? `${product.id}:${product.version}` : 'new';
+  const draftKey = `catalogue-request:${type}:${productKey}`;
+  const { form, hasDraft, isRestored, discardDraft } = useDraftForm({
+    draftKey,
+    schema: buildProductFormSchema(),
+    defaultValues: {
+      ...buildProductFormValues(product),
+      ...(query && (hasBarcodeFormat(query) ? { barcode: query } : { name: query })),
+    },
   });
-  const { isDirty } = form.formState;
-  const createRequest = useCreateCatalogueRequest(type, product);
-  const { allowExit } = useDiscardGuard(isDirty);
+  const createRequest = useCreateCatalogueRequest(type, product, draftKey);
 
   async function submitRequest(values: ProductFormOutput): Promise<void> {
-    if (!isDirty) {
+    if (!hasDraft) {
       form.setError('root', { message: t('form.unchanged') });
       return;
     }
     await createRequest.mutateAsync(values);
-    allowExit();
     navigation.goBack();
     navigationRef.navigate('CatalogueRequests');
     showToast(t('form.sent'));
@@ -61,6 +66,7 @@ export function RequestForm({ type, initialProduct, query }: RequestFormProps) {
 
   return (
     <ProductForm form={form} submitLabel={t('form.submit')} onSubmit={submitRequest}>
+      {isRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
       {product && <ProductRow product={product} />}
       <Notice tone="primary" icon={REQUEST_TYPE_ICONS[type]} message={t(`types.${type}.intro`)} />
       <PhotoField
@@ -78,6 +84,7 @@ export function RequestForm({ type, initialProduct, query }: RequestFormProps) {
         name="note"
         label={t('form.note')}
         placeholder={t('form.notePlaceholder')}
+        note={hasDraft ? t('ui:draft.saved') : undefined}
         characterLimit={MAX_NOTE_LENGTH}
         multiline
       />

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Divider } from '@/components/ui/divider';
 import { Column, Row } from '@/components/ui/layout';
@@ -12,6 +12,7 @@ import type { ProductFieldProps } from '@/lib/product-form/product-form-schema';
 import { NUTRIENTS } from '@/lib/products/product-labels';
 
 const INEDIBLE_CATEGORIES: ProductCategory[] = ['grooming', 'toy', 'other'];
+const MIN_CELL_WIDTH = 130;
 
 /** Hidden for an inedible product, unless that would hide a value that is submitted. */
 export function AnalysisFields({ control }: ProductFieldProps) {
@@ -20,8 +21,11 @@ export function AnalysisFields({ control }: ProductFieldProps) {
     control,
     name: ['category', 'analysis', 'kcalPerKg'],
   });
+  // Two columns, or one when the text is enlarged.
+  const minWidth = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
+  const cellStyle = { flexBasis: '40%', flexGrow: 1, minWidth } as const;
   const hasValues = [...Object.values(analysis), kcalPerKg].some(Boolean);
-  if (INEDIBLE_CATEGORIES.includes(category) && !hasValues) return null;
+  if (category && INEDIBLE_CATEGORIES.includes(category) && !hasValues) return null;
 
   return (
     <>
@@ -34,7 +38,7 @@ export function AnalysisFields({ control }: ProductFieldProps) {
       </Column>
       <Row wrap gap="md" align="flex-start">
         {NUTRIENTS.map((nutrient) => (
-          <View key={nutrient} style={styles.cell}>
+          <View key={nutrient} style={cellStyle}>
             <TextField
               control={control}
               name={`analysis.${nutrient}`}
@@ -45,7 +49,7 @@ export function AnalysisFields({ control }: ProductFieldProps) {
             />
           </View>
         ))}
-        <View style={styles.cell}>
+        <View style={cellStyle}>
           <TextField
             control={control}
             name="kcalPerKg"
@@ -58,5 +62,3 @@ export function AnalysisFields({ control }: ProductFieldProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ cell: { flexBasis: '40%', flexGrow: 1 } });

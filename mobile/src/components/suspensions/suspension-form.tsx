@@ -1,15 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useDraftForm } from '@/hooks/use-draft-form';
 import type { MemberSummary, SuspensionFields } from '@/lib/api/generated/types.gen';
-import {
-  buildSuspensionFormSchema,
-  MAX_REASON_LENGTH,
-} from '@/lib/suspensions/suspension-form-schema';
+import { MAX_REASON_LENGTH, suspensionFormSchema } from '@/lib/suspensions/suspension-form-schema';
 import { useSuspendMember } from '@/lib/suspensions/use-suspensions';
 
 interface SuspensionFormProps {
@@ -19,11 +15,14 @@ interface SuspensionFormProps {
 
 export function SuspensionForm({ member, onSuspended }: SuspensionFormProps) {
   const { t } = useTranslation('moderator', { keyPrefix: 'members' });
-  const form = useForm({
-    resolver: zodResolver(buildSuspensionFormSchema()),
+  // A swipe closes the sheet without a question, so the reason is kept as a draft.
+  const draftKey = `suspension:${member.id}`;
+  const { form } = useDraftForm({
+    draftKey,
+    schema: suspensionFormSchema,
     defaultValues: { reason: '' },
   });
-  const suspendMember = useSuspendMember(member);
+  const suspendMember = useSuspendMember(member, draftKey);
 
   async function submitSuspension(fields: SuspensionFields): Promise<void> {
     await suspendMember.mutateAsync(fields);

@@ -25,6 +25,7 @@ const REQUEST_OPERATIONS = [
 export function useCreateCatalogueRequest(
   type: CatalogueRequestType,
   product: ProductDetail | undefined,
+  draftKey: string,
 ) {
   return useWriteMutation({
     sendRequest: async ({ photoUrls, note, ...values }: ProductFormOutput, headers) =>
@@ -40,6 +41,7 @@ export function useCreateCatalogueRequest(
         headers,
       }),
     invalidates: REQUEST_OPERATIONS,
+    draftKey,
   });
 }
 

@@ -22,8 +22,8 @@ export function buildProductFormSchema() {
     barcode: z.string(),
     brand: buildTextSchema(0, MAX_BRAND_LENGTH),
     name: buildTextSchema(1, MAX_NAME_LENGTH),
-    category: z.enum(zProductCategory.options, choiceMessage),
-    species: z.enum(zProductSpecies.options, choiceMessage),
+    category: zProductCategory.nullable().pipe(z.enum(zProductCategory.options, choiceMessage)),
+    species: zProductSpecies.nullable().pipe(z.enum(zProductSpecies.options, choiceMessage)),
     lifeStage: zLifeStage.nullable(),
     labelText: buildTextSchema(0, MAX_LABEL_LENGTH),
     analysis: z.object({
@@ -60,13 +60,13 @@ export function joinRawMaterials(rawMaterials: string[]): string {
 export function buildProductFormValues(
   { analysis, ...label }: Partial<LabelValues> = {},
   photoUrls: string[] = [],
-): Partial<ProductFormValues> {
+): ProductFormValues {
   return {
     barcode: formatBarcode(label.barcode ?? ''),
     brand: label.brand ?? '',
     name: label.name ?? '',
-    category: label.category,
-    species: label.species,
+    category: label.category ?? null,
+    species: label.species ?? null,
     lifeStage: label.lifeStage ?? null,
     labelText: joinRawMaterials(label.rawMaterials ?? []),
     analysis: {

@@ -9,7 +9,7 @@ import {
 } from './product-form-schema';
 
 export function useProductForm(
-  defaultValues: Partial<ProductFormValues>,
+  defaultValues: ProductFormValues,
   mode: Mode = 'onSubmit',
 ): ProductFormState {
   return useForm<ProductFormValues, unknown, ProductFormOutput>({

@@ -4,6 +4,4 @@ import { buildTextSchema } from '@/lib/forms/field-schemas';
 
 export const MAX_REASON_LENGTH = 200;
 
-export function buildSuspensionFormSchema() {
-  return z.object({ reason: buildTextSchema(1, MAX_REASON_LENGTH) });
-}
+export const suspensionFormSchema = z.object({ reason: buildTextSchema(1, MAX_REASON_LENGTH) });

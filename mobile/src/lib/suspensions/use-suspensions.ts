@@ -22,10 +22,11 @@ export function useMemberSearch(search: { query: string; suspendedOnly: boolean 
   });
 }
 
-export function useSuspendMember({ id, nickname }: MemberSummary) {
+export function useSuspendMember({ id, nickname }: MemberSummary, draftKey: string) {
   return useWriteMutation({
     sendRequest: (body: SuspensionFields) => suspendMember({ path: { id }, body }),
     invalidates: ['listMembers'],
+    draftKey,
     onSuccess: () => showToast(i18n.t('moderator:members.suspendDone', { name: nickname })),
   });
 }

@@ -102,3 +102,28 @@ it('asks for the product first when none is given', async () => {
     'Salmon, Sweet potato',
   );
 });
+
+describe('draft', () => {
+  beforeEach(async () => {
+    await renderScreen('Product', { params: { productId: '1' }, account });
+    await pressButton('Request correction');
+    await fillField('Brand', 'Oakbarn');
+    await pressButton('Close');
+  });
+
+  it('can be sent after the form is opened again', async () => {
+    await pressButton('Request correction');
+    await pressButton('Send request');
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('CatalogueRequests'));
+    expect(getRequests('POST /catalogue-requests')[0]?.body).toMatchObject({ brand: 'Oakbarn' });
+  });
+
+  it('is not restored over a newer version of the product', async () => {
+    mockApi('GET /products/1', buildProductDetail({ brand: 'Tumble', version: 2 }));
+
+    await pressButton('Request correction');
+
+    expect(await screen.findByLabelText('Brand')).toHaveDisplayValue('Tumble');
+  });
+});

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { SuspensionDetail } from '@/lib/api/generated/types.gen';
 import { buildAccount } from '@/test-support/builders';
-import { pressButton, pressDialogButton } from '@/test-support/form-actions';
+import { fillField, pressButton, pressDialogButton } from '@/test-support/form-actions';
 import { getRequests, mockApi } from '@/test-support/mock-api';
 import { renderScreen } from '@/test-support/render-screen';
 
@@ -19,6 +19,17 @@ it('requires a reason for a suspension', async () => {
   await pressButton('Suspend member');
 
   expect(await screen.findByText('Fill in this field.')).toBeVisible();
+});
+
+it('keeps the typed reason when the sheet is closed', async () => {
+  await renderMember(null);
+  await pressButton('Suspend');
+  await fillField('Reason', 'Repeated advertising.');
+  await pressButton('Close');
+
+  await pressButton('Suspend');
+
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Repeated advertising.');
 });
 
 it('reinstates a member after confirmation', async () => {
