@@ -18,6 +18,7 @@ async function sendRequest(page: Page, productName: string): Promise<void> {
 
 async function approveRequest(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Approve' }).click();
+  await confirmAction(page, 'Approve');
   await expect(page.getByText('Approved. The product is up to date.')).toBeVisible();
 }
 

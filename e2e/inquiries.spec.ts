@@ -1,3 +1,4 @@
+import { confirmAction } from './support/dialogs';
 import { expect, test } from './support/fixtures';
 import { MODERATOR_EMAIL } from './support/members';
 
@@ -18,6 +19,7 @@ test('a member sends an inquiry and reads the moderator’s reply', async ({ pag
   await queueCard.click();
   await page.getByRole('textbox', { name: 'Your reply' }).fill('They never do.');
   await page.getByRole('button', { name: 'Send reply' }).click();
+  await confirmAction(page, 'Send');
   await expect(page.getByText('Reply sent.')).toBeVisible();
   await expect(queueCard).toBeHidden();
 

@@ -30,6 +30,7 @@ test('acceptance check 10: three reports hide a post and queue it', async ({
   await expect(card).toContainText('Hidden after 3 reports');
 
   await card.getByRole('button', { name: 'Restore' }).click();
+  await confirmAction(page, 'Restore');
   await expect(card).toBeHidden();
   await page.goto('/community');
   await expect(page.getByRole('button', { name: post.title })).toBeVisible();

@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useEditConflict } from '@/components/moderator/use-edit-conflict';
 import { ProductForm } from '@/components/product-form/product-form';
 import { Divider } from '@/components/ui/divider';
+import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { getErrorCode } from '@/lib/api/errors';
 import type { CatalogueRequestDetail } from '@/lib/api/generated/types.gen';
 import { useApproveCatalogueRequest } from '@/lib/catalogue-requests/request-mutations';
+import { requestConfirmation } from '@/lib/feedback/confirmation';
 import { showToast } from '@/lib/feedback/toast';
 import {
   buildProductFormValues,
@@ -20,11 +22,12 @@ import { useProductForm } from '@/lib/product-form/use-product-form';
 
 import { AdoptedPhotosField } from './adopted-photos-field';
 import { AmendmentFields } from './amendment-fields';
+import { DecidedRequestState } from './decided-request-state';
 import { RejectRequestButton } from './reject-request-button';
 import { RequestChanges } from './request-changes';
 import { RequestOverview } from './request-overview';
 
-/** `latestRequest` follows each refetch, and so does its `productVersion`. */
+/** `latestRequest` follows each refetch. If another moderator decides it, typed values stay. */
 export function DecisionForm({ latestRequest }: { latestRequest: CatalogueRequestDetail }) {
   const { t } = useTranslation('catalogue-requests', { keyPrefix: 'decision' });
   const navigation = useNavigation();
@@ -37,7 +40,11 @@ export function DecisionForm({ latestRequest }: { latestRequest: CatalogueReques
     buildReloadedValues,
   );
   const approveRequest = useApproveCatalogueRequest(request);
-  const { allowExit } = useDiscardGuard(form.formState.isDirty);
+  const { isDirty, isSubmitting } = form.formState;
+  const { allowExit } = useDiscardGuard(isDirty);
+  const { status } = latestRequest;
+  // A live update about this form's own approval can precede the response.
+  const isAlreadyDecided = status !== 'pending' && !isSubmitting;
 
   function closeForm(toastText: string): void {
     allowExit();
@@ -51,6 +58,12 @@ export function DecisionForm({ latestRequest }: { latestRequest: CatalogueReques
   }
 
   async function submitApproval(values: ProductFormOutput): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('approveTitle'),
+      message: t('approveMessage'),
+      confirmLabel: t('approve'),
+    });
+    if (!isConfirmed) return;
     await approveRequest.mutateAsync(values, {
       onError: (error) => {
         // This error appears at the barcode field, which only an amendment shows.
@@ -59,6 +72,13 @@ export function DecisionForm({ latestRequest }: { latestRequest: CatalogueReques
     });
     closeForm(t('approved'));
   }
+
+  if (isAlreadyDecided && !isDirty) return <DecidedRequestState status={status} />;
+
+  const decidedProps = isAlreadyDecided && {
+    isSubmitDisabled: true,
+    secondaryAction: <Notice tone="caution" message={t(`decided.${status}`)} />,
+  };
 
   return (
     <ProductForm
@@ -69,10 +89,11 @@ export function DecisionForm({ latestRequest }: { latestRequest: CatalogueReques
         <RejectRequestButton
           requestId={request.id}
           form={form}
+          isDisabled={isAlreadyDecided}
           onRejected={() => closeForm(t('rejected'))}
         />
       }
-      {...conflictProps}
+      {...(decidedProps || conflictProps)}
     >
       <RequestOverview request={request} />
       <Divider />

@@ -10,10 +10,16 @@ interface RejectRequestButtonProps {
   requestId: string;
   /** Its `note` field is optional for an approval and required here. */
   form: ProductFormState;
+  isDisabled: boolean;
   onRejected: () => void;
 }
 
-export function RejectRequestButton({ requestId, form, onRejected }: RejectRequestButtonProps) {
+export function RejectRequestButton({
+  requestId,
+  form,
+  isDisabled,
+  onRejected,
+}: RejectRequestButtonProps) {
   const { t } = useTranslation('catalogue-requests', { keyPrefix: 'decision' });
   const isOnline = useIsOnline();
   const rejectRequest = useRejectCatalogueRequest(requestId);
@@ -40,7 +46,7 @@ export function RejectRequestButton({ requestId, form, onRejected }: RejectReque
       variant="secondary"
       label={t('reject')}
       isLoading={rejectRequest.isPending}
-      isDisabled={!isOnline}
+      isDisabled={isDisabled || !isOnline}
       onPress={confirmRejection}
     />
   );

@@ -15,6 +15,7 @@ import type { ReportTargetType, UserSummary } from '@/lib/api/generated/types.ge
 import { useUserId } from '@/lib/auth/session-store';
 import { runWriteAction } from '@/lib/auth/write-action';
 import { requestConfirmation } from '@/lib/feedback/confirmation';
+import { confirmDecision } from '@/lib/reports/confirm-decision';
 import { useBlockMember } from '@/lib/reports/use-blocks';
 import { useHideContent } from '@/lib/reports/use-reports';
 
@@ -69,13 +70,7 @@ export function ContentMenu({
   }
 
   async function confirmHide(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('hide.title', { noun }),
-      message: t('violationWarning'),
-      confirmLabel: t('hide.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) hideContent.mutate({ targetType, targetId });
+    if (await confirmDecision('remove', targetType)) hideContent.mutate({ targetType, targetId });
   }
 
   const actions: (SheetAction & { isOffered: boolean })[] = [

@@ -3,32 +3,24 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { CardHeading } from '@/components/ui/card-heading';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { useIsOnline } from '@/hooks/use-is-online';
 import type { ReportDetail, ReportQueueItem } from '@/lib/api/generated/types.gen';
-import { requestConfirmation } from '@/lib/feedback/confirmation';
-import { useDismissReport, useUpholdReport } from '@/lib/reports/use-reports';
-import { formatRelativeTime } from '@/lib/text/format-date';
 
+import { DecisionButtons } from './decision-buttons';
 import { ReportedContentCard } from './reported-content-card';
 
 export function ReportCard({ item }: { item: ReportQueueItem }) {
   const { t } = useTranslation('reports');
   return (
     <Card testID="report-card">
-      <Row gap="sm" align="flex-start">
-        <Row fill wrap gap="xs">
-          <Badge tone="primary" label={t(`targetTypes.${item.targetType}`)} />
-          <VisibilityBadge item={item} />
-        </Row>
-        <Text variant="caption" color="textTertiary">
-          {formatRelativeTime(item.createdAt)}
-        </Text>
-      </Row>
+      <CardHeading timestamp={item.createdAt}>
+        <Badge tone="primary" label={t(`targetTypes.${item.targetType}`)} />
+        <VisibilityBadge item={item} />
+      </CardHeading>
       <ReportedContentCard item={item} />
       <ReportReasons reports={item.reports} />
       <DecisionButtons item={item} />
@@ -69,47 +61,5 @@ function ReportReasons({ reports }: { reports: ReportDetail[] }) {
           </Text>
         ))}
     </Column>
-  );
-}
-
-function DecisionButtons({ item }: { item: ReportQueueItem }) {
-  const { t } = useTranslation('reports');
-  const isOnline = useIsOnline();
-  const dismissReport = useDismissReport();
-  const upholdReport = useUpholdReport();
-  const isDeleted = item.currentContent === null;
-  const keepLabel = t(item.currentContent?.isHidden ? 'queue.restore' : 'queue.keep');
-
-  async function confirmUphold(): Promise<void> {
-    const isConfirmed =
-      isDeleted ||
-      (await requestConfirmation({
-        title: t('queue.removeTitle', { noun: t(`targetNouns.${item.targetType}`) }),
-        message: t('violationWarning'),
-        confirmLabel: t('queue.remove'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) upholdReport.mutate(item.id);
-  }
-
-  return (
-    <Row gap="sm">
-      <Button
-        fill
-        variant="secondary"
-        label={isDeleted ? t('queue.dismiss') : keepLabel}
-        isLoading={dismissReport.isPending}
-        isDisabled={!isOnline || upholdReport.isPending}
-        onPress={() => dismissReport.mutate(item.id)}
-      />
-      <Button
-        fill
-        variant="danger"
-        label={t(isDeleted ? 'queue.uphold' : 'queue.remove')}
-        isLoading={upholdReport.isPending}
-        isDisabled={!isOnline || dismissReport.isPending}
-        onPress={confirmUphold}
-      />
-    </Row>
   );
 }

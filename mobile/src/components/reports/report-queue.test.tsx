@@ -1,10 +1,10 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { ReportedContent, ReportQueueItem } from '@/lib/api/generated/types.gen';
 import { buildAccount } from '@/test-support/builders';
 import { OTHER_AUTHOR } from '@/test-support/community-builders';
-import { pressButton } from '@/test-support/form-actions';
-import { mockApi, mockApiError } from '@/test-support/mock-api';
+import { pressButton, pressDialogButton } from '@/test-support/form-actions';
+import { getRequests, mockApi, mockApiError } from '@/test-support/mock-api';
 import { renderScreen } from '@/test-support/render-screen';
 
 const HIDDEN_CONTENT = { text: 'Buy now', photoUrls: [], isHidden: true };
@@ -52,13 +52,35 @@ it('shows the reported text of deleted content', async () => {
   expect(screen.getByText('Buy now')).toBeOnTheScreen();
 });
 
+it.each([
+  ['Keep', { ...HIDDEN_CONTENT, isHidden: false }],
+  ['Restore', HIDDEN_CONTENT],
+  ['Remove', HIDDEN_CONTENT],
+  ['Dismiss', null],
+  ['Uphold', null],
+])('warns that %s is final', async (label, currentContent) => {
+  await renderQueue(currentContent);
+
+  await pressButton(label);
+
+  expect(screen.getByTestId('confirm-dialog')).toHaveTextContent(/This can’t be undone\./);
+});
+
+it('dismisses nothing when the confirmation is canceled', async () => {
+  await renderQueue();
+
+  await pressButton('Restore');
+  await pressDialogButton('Cancel');
+
+  expect(getRequests('POST /moderator/reports/1/dismiss')).toEqual([]);
+});
+
 it('upholds a report after confirmation', async () => {
   mockApi('POST /moderator/reports/1/uphold');
   await renderQueue();
 
   await pressButton('Remove');
-  const dialog = within(screen.getByTestId('confirm-dialog'));
-  await userEvent.press(dialog.getByRole('button', { name: 'Remove' }));
+  await pressDialogButton('Remove');
 
   expect(await screen.findByText('Report upheld.')).toBeOnTheScreen();
 });
@@ -68,6 +90,7 @@ it('says when another moderator has already decided', async () => {
   await renderQueue();
 
   await pressButton('Restore');
+  await pressDialogButton('Restore');
 
   expect(await screen.findByText('This has already been decided.')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { TextLink } from '@/components/ui/text-link';
 import { SPACING } from '@/constants/spacing';
 import { runWriteAction } from '@/lib/auth/write-action';
+import { requestConfirmation } from '@/lib/feedback/confirmation';
 import { showToast } from '@/lib/feedback/toast';
 import { formatDate } from '@/lib/text/format-date';
 import { useExtendTrialDueDate } from '@/lib/trials/trial-mutations';
@@ -30,14 +31,24 @@ export function ExtendDueDateLink({
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const extension = useExtendTrialDueDate(applicationId);
   const extendedFrom = isOverdue ? new Date() : parseISO(reviewDueAt);
+
+  async function confirmExtension(dayCount: number): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('confirmTitle', { count: dayCount }),
+      message: t('confirmMessage'),
+      confirmLabel: t('button'),
+    });
+    if (!isConfirmed) return;
+    extension.mutate({ reviewDueAt, dayCount }, { onSuccess: () => showToast(t('done')) });
+  }
+
   const actions = DAY_COUNTS.map((dayCount) => ({
     icon: CalendarPlus,
     label: t('option', { count: dayCount }),
     description: t(isOverdue ? 'newDueDateAfterBar' : 'newDueDate', {
       date: formatDate(addDays(extendedFrom, dayCount).toISOString()),
     }),
-    onPress: () =>
-      extension.mutate({ reviewDueAt, dayCount }, { onSuccess: () => showToast(t('done')) }),
+    onPress: () => confirmExtension(dayCount),
   }));
   return (
     <View style={styles.link}>

@@ -51,6 +51,6 @@ export function useHideContent() {
   return useWriteMutation({
     sendRequest: (body: ReportTargetFields) => hideContent({ body }),
     invalidates: REPORT_OPERATIONS,
-    onSuccess: () => showToast(i18n.t('reports:hide.success')),
+    onSuccess: () => showToast(i18n.t('reports:menu.hideSuccess')),
   });
 }

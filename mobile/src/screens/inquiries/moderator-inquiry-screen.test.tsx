@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildAccount } from '@/test-support/builders';
-import { fillField, pressButton } from '@/test-support/form-actions';
+import { fillField, pressButton, pressDialogButton } from '@/test-support/form-actions';
 import { buildAnsweredInquiry, buildInquiry } from '@/test-support/inquiry-builders';
 import { getRequests, mockApi, mockApiError } from '@/test-support/mock-api';
 import { getCurrentRoute, PREVIOUS_ROUTE_NAME, renderScreen } from '@/test-support/render-screen';
@@ -12,6 +12,11 @@ async function typeReply(): Promise<void> {
   mockApi('GET /moderator/inquiries/1', buildInquiry());
   await renderScreen('ModeratorInquiry', { params: { inquiryId: '1' }, account });
   await fillField('Your reply', 'They never do.');
+}
+
+async function sendReply(): Promise<void> {
+  await pressButton('Send reply');
+  await pressDialogButton('Send');
 }
 
 it('opens from the counted Inquiries tab', async () => {
@@ -28,7 +33,7 @@ it('opens from the counted Inquiries tab', async () => {
 it('sends the reply and closes', async () => {
   mockApi('POST /moderator/inquiries/1/reply', buildAnsweredInquiry('They never do.'));
   await typeReply();
-  await pressButton('Send reply');
+  await sendReply();
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe(PREVIOUS_ROUTE_NAME));
   expect(getRequests('POST /moderator/inquiries/1/reply')[0]?.body).toEqual({
@@ -36,12 +41,36 @@ it('sends the reply and closes', async () => {
   });
 });
 
-it('shows the reply of a moderator who answered first', async () => {
+it('sends nothing when the confirmation is canceled', async () => {
   await typeReply();
-  mockApiError('POST /moderator/inquiries/1/reply', 409, 'ALREADY_DECIDED');
-  mockApi('GET /moderator/inquiries/1', buildAnsweredInquiry('No, they stay.'));
   await pressButton('Send reply');
+  await pressDialogButton('Cancel');
 
-  expect(await screen.findByText('This inquiry already has a reply.')).toBeOnTheScreen();
-  expect(screen.getByText('No, they stay.')).toBeOnTheScreen();
+  expect(getRequests('POST /moderator/inquiries/1/reply')).toEqual([]);
+});
+
+it('shows no reply field for an answered inquiry', async () => {
+  mockApi('GET /moderator/inquiries/1', buildAnsweredInquiry('No, they stay.'));
+  await renderScreen('ModeratorInquiry', { params: { inquiryId: '1' }, account });
+
+  await screen.findByText('This inquiry already has a reply.');
+  expect(screen.queryByLabelText('Your reply')).toBeNull();
+});
+
+describe('when another moderator answers first', () => {
+  beforeEach(async () => {
+    await typeReply();
+    mockApiError('POST /moderator/inquiries/1/reply', 409, 'ALREADY_DECIDED');
+    mockApi('GET /moderator/inquiries/1', buildAnsweredInquiry('No, they stay.'));
+    await sendReply();
+    await screen.findByText(/This inquiry just got a reply/);
+  });
+
+  it('shows their reply', () => {
+    expect(screen.getByText('No, they stay.')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed reply', () => {
+    expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('They never do.');
+  });
 });

@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { ModeratorGate } from '@/components/auth/moderator-gate';
-import { ReceivedInquiryCard } from '@/components/inquiries/received-inquiry-card';
 import { ReplyForm } from '@/components/inquiries/reply-form';
 import { StackHeader } from '@/components/ui/header';
 import { Column } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
 import { TextCardSkeleton } from '@/components/ui/text-card-skeleton';
 import type { ScreenProps } from '@/constants/routes';
 import { useInquiry } from '@/lib/inquiries/inquiry-queries';
@@ -25,7 +22,6 @@ export function ModeratorInquiryScreen({ route }: ScreenProps<'ModeratorInquiry'
 }
 
 function InquiryContent({ inquiryId }: { inquiryId: string }) {
-  const { t } = useTranslation('inquiries');
   return (
     <QueryContent
       query={useInquiry(inquiryId)}
@@ -35,16 +31,7 @@ function InquiryContent({ inquiryId }: { inquiryId: string }) {
         </Column>
       }
     >
-      {(inquiry) =>
-        inquiry.status === 'open' ? (
-          <ReplyForm key={inquiry.id} inquiry={inquiry} />
-        ) : (
-          <ScrollContent>
-            <Notice tone="success" message={t('reply.alreadyAnswered')} />
-            <ReceivedInquiryCard inquiry={inquiry} />
-          </ScrollContent>
-        )
-      }
+      {(inquiry) => <ReplyForm inquiry={inquiry} />}
     </QueryContent>
   );
 }

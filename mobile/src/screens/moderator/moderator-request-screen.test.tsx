@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildAccount } from '@/test-support/builders';
 import { buildCatalogueRequest } from '@/test-support/catalogue-request-builders';
-import { fillField, pressButton } from '@/test-support/form-actions';
+import { fillField, pressButton, pressDialogButton } from '@/test-support/form-actions';
 import { getRequests, mockApi, mockApiError } from '@/test-support/mock-api';
 import { renderScreen } from '@/test-support/render-screen';
 
@@ -16,6 +16,11 @@ async function renderRequest(request = buildCatalogueRequest()) {
     account: buildAccount({ role: 'moderator' }),
   });
   await screen.findByText('Requested changes');
+}
+
+async function approveRequest(): Promise<void> {
+  await pressButton('Approve');
+  await pressDialogButton('Approve');
 }
 
 it('shows a changed field before and after', async () => {
@@ -38,15 +43,24 @@ it('requires a note for a rejection', async () => {
   expect(await screen.findByText('Tell the member why you’re declining it.')).toBeVisible();
 });
 
+it('approves nothing when the confirmation is canceled', async () => {
+  await renderRequest();
+
+  await pressButton('Approve');
+  await pressDialogButton('Cancel');
+
+  expect(getRequests(APPROVAL_ROUTE)).toEqual([]);
+});
+
 it('approves the newer product version with the same note after a conflict', async () => {
   await renderRequest();
   mockApiError(APPROVAL_ROUTE, 409, 'EDIT_CONFLICT');
   mockApi(DETAIL_ROUTE, buildCatalogueRequest({ productVersion: 2 }));
   await fillField('Note to the member', 'Thanks!');
-  await pressButton('Approve');
+  await approveRequest();
 
   await pressButton('Load their version');
-  await pressButton('Approve');
+  await approveRequest();
 
   await waitFor(() =>
     expect(getRequests(APPROVAL_ROUTE)[1]?.body).toMatchObject({
@@ -60,7 +74,7 @@ it('shows the barcode field when its value is taken', async () => {
   await renderRequest();
   mockApiError(APPROVAL_ROUTE, 409, 'BARCODE_TAKEN', 'barcode');
 
-  await pressButton('Approve');
+  await approveRequest();
 
   expect(await screen.findByText('Another product already has this barcode.')).toBeVisible();
 });
@@ -70,7 +84,19 @@ it('shows the decision of a moderator who decided first', async () => {
   mockApiError(APPROVAL_ROUTE, 409, 'ALREADY_DECIDED');
   mockApi(DETAIL_ROUTE, buildCatalogueRequest({ status: 'rejected' }));
 
-  await pressButton('Approve');
+  await approveRequest();
 
   expect(await screen.findByText('A moderator has declined this request.')).toBeVisible();
+});
+
+it('keeps the typed note when another moderator decides first', async () => {
+  await renderRequest();
+  mockApiError(APPROVAL_ROUTE, 409, 'ALREADY_DECIDED');
+  mockApi(DETAIL_ROUTE, buildCatalogueRequest({ status: 'rejected' }));
+  await fillField('Note to the member', 'Thanks!');
+
+  await approveRequest();
+
+  await screen.findByText('A moderator has declined this request.');
+  expect(screen.getByLabelText('Note to the member')).toHaveDisplayValue('Thanks!');
 });

@@ -81,13 +81,14 @@ describe('ModeratorTrialScreen', () => {
     ).toBeOnTheScreen();
   });
 
-  it('extends the displayed due date', async () => {
+  it('extends the displayed due date after confirmation', async () => {
     const route = 'POST /moderator/trial-applications/30/extend';
     mockApi(route, buildTrialApplicant(buildWonApplication()));
     await renderEvent({ status: 'announced', winnerCount: 1 }, [buildWonApplication()]);
 
     await pressButton('Extend');
     await pressButton(/7 more days/);
+    await pressDialogButton('Extend');
 
     expect(await screen.findByText('Due date extended.')).toBeOnTheScreen();
     expect(getRequests(route)[0]?.body).toEqual({

@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import type { TrialApplicationDetail } from '@/lib/api/generated/types.gen';
 import { buildAccount } from '@/test-support/builders';
 import { fillField, pressButton } from '@/test-support/form-actions';
-import { getRequests, mockApi } from '@/test-support/mock-api';
+import { getRequests, mockApi, mockApiError } from '@/test-support/mock-api';
 import { getCurrentRoute, renderScreen } from '@/test-support/render-screen';
 import {
   buildMarchTimestamp,
@@ -73,6 +73,21 @@ describe('DeliveryAddressFormScreen', () => {
     await pressButton('Save address');
 
     expect(await screen.findAllByText('Fill in this field.')).toHaveLength(4);
+  });
+
+  it('keeps the typed address when the due date passes', async () => {
+    await renderMyTrials(buildWonApplication({ deliveryAddress: DELIVERY_ADDRESS }));
+    await pressButton('Edit address');
+    await fillField('Street address', '2 Oak Street');
+    const application = buildWonApplication({ status: 'overdue', acceptsDeliveryAddress: false });
+    mockApi('GET /trials/7', buildTrialEvent({ status: 'announced', application }));
+    mockApiError(ADDRESS_ROUTE, 409, 'TRIAL_STATUS_CONFLICT');
+
+    await pressButton('Save address');
+
+    await waitFor(() => expect(getRequests('GET /trials/7')).toHaveLength(2));
+    await screen.findByText('That can’t be done at this stage of the trial.');
+    expect(screen.getByLabelText('Street address')).toHaveDisplayValue('2 Oak Street');
   });
 
   it('edits the saved address', async () => {
