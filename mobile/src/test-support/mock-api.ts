@@ -10,6 +10,7 @@ interface RecordedRequest {
   query: Record<string, string>;
   headers: Record<string, unknown>;
   body: unknown;
+  timeoutMs: number | undefined;
 }
 
 type ResponseBody = object | null;
@@ -59,6 +60,7 @@ export async function mockAdapter(config: InternalAxiosRequestConfig): Promise<A
     query: Object.fromEntries(url.searchParams),
     headers: config.headers.toJSON(),
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+    timeoutMs: config.timeout,
   };
   recordedRequests.push(request);
 

@@ -1,5 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 
+import { configureApiClient } from '@/lib/api/configure-client';
+import { listPets } from '@/lib/api/generated/sdk.gen';
 import { getRequests, mockApi, mockNetworkError } from '@/test-support/mock-api';
 
 import { uploadPhoto, uploadPhotos } from './upload-photos';
@@ -40,4 +42,15 @@ it('rejects when one upload fails', async () => {
   mockNetworkError('POST /media');
 
   await expect(uploadPhotos(['/media/attached.jpg', 'a.jpg'])).rejects.toThrow('Network Error');
+});
+
+it('allows an upload 3 minutes, and other requests 15 seconds', async () => {
+  configureApiClient('http://127.0.0.1');
+  mockApi('GET /pets', { items: [] });
+
+  await uploadPhoto('a.jpg');
+  await listPets();
+
+  expect(getRequests('POST /media')).toMatchObject([{ timeoutMs: 180_000 }]);
+  expect(getRequests('GET /pets')).toMatchObject([{ timeoutMs: 15_000 }]);
 });

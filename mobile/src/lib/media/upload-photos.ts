@@ -11,6 +11,8 @@ import { setUpload, useUploadStore } from './upload-store';
 
 // The server deletes an upload that is still unattached after 7 days.
 const UPLOAD_REUSE_DAYS = 6;
+// Enough for a photo of 1 MB at 50 kbit/s. The client's default would need 530 kbit/s.
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 let uploadQueue: Promise<unknown> = Promise.resolve();
 
@@ -28,6 +30,7 @@ async function sendFile(fileName: string): Promise<string> {
       url: '/media' satisfies UploadImageData['url'],
       body: await getDependencies().photoStorage.buildUploadBody(fileName),
       headers: { 'Content-Type': 'multipart/form-data' },
+      timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: ({ progress = 0 }) =>
         setUpload(fileName, { status: 'uploading', progress }),
     });
