@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import type { RootStackParamList } from '@/constants/routes';
 
@@ -17,6 +18,8 @@ const tabConfigs = Object.entries(TAB_SCREENS).map(([rootName, screens]) => [
 // Each `initialRouteName` puts a screen below the linked one, so that Back stays in the app.
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['sniffwell://'],
+  // The default drops the link that launched the app if reading it takes more than 150 ms.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Tabs',
     screens: {
