@@ -21,6 +21,10 @@ export function adaptToBrowser(dependencies: Dependencies): Dependencies {
       readToken: async () => localStorage.getItem(STORAGE_KEYS.token),
       writeToken: async (token) => localStorage.setItem(STORAGE_KEYS.token, token),
       deleteToken: async () => localStorage.removeItem(STORAGE_KEYS.token),
+      readSignedOutTokens: async () =>
+        JSON.parse(localStorage.getItem(STORAGE_KEYS.signedOutTokens) ?? '[]'),
+      writeSignedOutTokens: async (tokens) =>
+        localStorage.setItem(STORAGE_KEYS.signedOutTokens, JSON.stringify(tokens)),
     },
     photoPicker: {
       ...dependencies.photoPicker,

@@ -2,5 +2,6 @@
 export const STORAGE_KEYS = {
   apiUrl: 'dev.apiUrl',
   token: 'dev.token',
+  signedOutTokens: 'dev.signedOutTokens',
   isPhotoAccessDenied: 'dev.isPhotoAccessDenied',
 };

@@ -7,6 +7,9 @@ export interface TokenStorage {
   readToken: () => Promise<string | null>;
   writeToken: (token: string) => Promise<void>;
   deleteToken: () => Promise<void>;
+  /** The tokens that the server has yet to revoke. They are never sent for anything else. */
+  readSignedOutTokens: () => Promise<string[]>;
+  writeSignedOutTokens: (tokens: string[]) => Promise<void>;
 }
 
 export type PhotoSource = 'camera' | 'library';
@@ -16,6 +19,8 @@ export interface PhotoPicker {
   requestPermission: (source: PhotoSource) => Promise<boolean>;
   /** Resolves to the temporary URIs of resized JPEG files; empty when the user cancels. */
   pickPhotos: (source: PhotoSource, maxCount: number) => Promise<string[]>;
+  /** The result of a `pickPhotos` call during which Android destroyed the app; otherwise empty. */
+  recoverPhotos: () => Promise<string[]>;
 }
 
 /** Picked photos, addressed by file name because iOS moves the app's directory on an update. */

@@ -14,6 +14,7 @@ jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
   launchCameraAsync: async () => ({ canceled: true, assets: null }),
   launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
 }));
 
 function pickFromLibrary(width: number, height: number) {
@@ -45,3 +46,19 @@ it('converts a photo that needs no resize to JPEG', async () => {
   expect(await pickFromLibrary(800, 600)).toEqual(['file:///out.jpg']);
   expect(mockImage.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.85 });
 });
+
+it('converts the photo of an interrupted pick', async () => {
+  const assets = [{ uri: 'file:///in.heic', width: 4032, height: 3024 }];
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue({ canceled: false, assets });
+
+  expect(await photoPicker.recoverPhotos()).toEqual(['file:///out.jpg']);
+});
+
+it.each([null, { code: 'ERR_PICKER', message: 'failure' }])(
+  'recovers no photos from the pending result %j',
+  async (result) => {
+    jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(result);
+
+    expect(await photoPicker.recoverPhotos()).toEqual([]);
+  },
+);

@@ -19,6 +19,13 @@ async function resizeToJpeg({ uri, width, height }: ImagePicker.ImagePickerAsset
   return result.uri;
 }
 
+async function resizeAssets(assets: ImagePicker.ImagePickerAsset[] | null): Promise<string[]> {
+  const uris: string[] = [];
+  // In sequence, because each decoded photo can take hundreds of megabytes.
+  for (const asset of assets ?? []) uris.push(await resizeToJpeg(asset));
+  return uris;
+}
+
 export const photoPicker: PhotoPicker = {
   async requestPermission(source) {
     const { granted } = await (source === 'camera'
@@ -36,9 +43,11 @@ export const photoPicker: PhotoPicker = {
           selectionLimit: maxCount,
           orderedSelection: true,
         }));
-    const uris: string[] = [];
-    // In sequence, because each decoded photo can take hundreds of megabytes.
-    for (const asset of assets ?? []) uris.push(await resizeToJpeg(asset));
-    return uris;
+    return resizeAssets(assets);
+  },
+
+  async recoverPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? resizeAssets(result.assets) : [];
   },
 };

@@ -1,15 +1,17 @@
 import { tokenStorage } from './token-storage';
 
-jest.mock('expo-secure-store', () => {
-  const items = new Map();
-  return {
-    getItemAsync: async (key: string) => items.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => items.set(key, value),
-    deleteItemAsync: async (key: string) => items.delete(key),
-  };
-});
+const mockItems = new Map();
 
-beforeEach(() => tokenStorage.writeToken('token-1'));
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key: string) => mockItems.get(key) ?? null,
+  setItemAsync: async (key: string, value: string) => mockItems.set(key, value),
+  deleteItemAsync: async (key: string) => mockItems.delete(key),
+}));
+
+beforeEach(async () => {
+  mockItems.clear();
+  await tokenStorage.writeToken('token-1');
+});
 
 it('reads the written token', async () => {
   expect(await tokenStorage.readToken()).toBe('token-1');
@@ -19,4 +21,15 @@ it('reads null after deletion', async () => {
   await tokenStorage.deleteToken();
 
   expect(await tokenStorage.readToken()).toBeNull();
+});
+
+it('reads no signed-out tokens before the first sign-out', async () => {
+  expect(await tokenStorage.readSignedOutTokens()).toEqual([]);
+});
+
+it('stores signed-out tokens apart from the token of the session', async () => {
+  await tokenStorage.writeSignedOutTokens(['token-2', 'token-3']);
+
+  expect(await tokenStorage.readSignedOutTokens()).toEqual(['token-2', 'token-3']);
+  expect(await tokenStorage.readToken()).toBe('token-1');
 });

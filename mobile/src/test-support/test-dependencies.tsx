@@ -4,6 +4,7 @@ import type { DatePickerProps, Dependencies } from '@/lib/dependencies';
 import { AdSlot } from '@/platform/ad-slot';
 
 let storedToken: string | null = null;
+let signedOutTokens: string[] = [];
 const storedFileNames = new Set<string>();
 
 function DatePicker(props: DatePickerProps) {
@@ -20,10 +21,15 @@ export const testDependencies = {
     async deleteToken() {
       storedToken = null;
     },
+    readSignedOutTokens: async () => signedOutTokens,
+    async writeSignedOutTokens(tokens) {
+      signedOutTokens = tokens;
+    },
   },
   photoPicker: {
     requestPermission: jest.fn(async (): Promise<boolean> => true),
     pickPhotos: jest.fn(async () => ['file:///cache/picked.jpg']),
+    recoverPhotos: jest.fn(async (): Promise<string[]> => []),
   },
   photoStorage: {
     async saveFile(fileName) {

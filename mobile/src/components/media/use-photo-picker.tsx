@@ -1,6 +1,7 @@
+import { useRoute } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
@@ -10,6 +11,7 @@ import { TextLink } from '@/components/ui/text-link';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getDependencies, type PhotoSource } from '@/lib/dependencies';
 import { showErrorToast } from '@/lib/feedback/toast';
+import { pickPhotosForRoute, takeRecoveredUris } from '@/lib/media/interrupted-pick';
 import { savePickedPhoto } from '@/lib/media/local-photos';
 import { setPendingPick } from '@/lib/media/pending-pick';
 import { startUpload } from '@/lib/media/upload-photos';
@@ -24,16 +26,13 @@ interface PhotoPickerOptions {
 export function usePhotoPicker({ maxCount, onPicked, extraActions = [] }: PhotoPickerOptions) {
   const { t } = useTranslation('media');
   const { photoPicker, openSystemSettings } = getDependencies();
+  const route = useRoute();
   const isOnline = useIsOnline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [isPicking, setIsPicking] = useState(false);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
-  async function addPhotos(source: PhotoSource): Promise<void> {
-    const isGranted = await photoPicker.requestPermission(source);
-    setDeniedSource(isGranted ? null : source);
-    if (!isGranted) return;
-    const uris = await photoPicker.pickPhotos(source, maxCount);
+  async function addPhotos(uris: string[]): Promise<void> {
     if (uris.length === 0) return;
     // Some Android galleries ignore the selection limit.
     if (uris.length > maxCount) showErrorToast(t('overLimit', { count: maxCount }));
@@ -43,13 +42,28 @@ export function usePhotoPicker({ maxCount, onPicked, extraActions = [] }: PhotoP
     if (isOnline) photos.forEach(startUpload);
   }
 
+  async function pickPhotos(source: PhotoSource): Promise<void> {
+    const isGranted = await photoPicker.requestPermission(source);
+    setDeniedSource(isGranted ? null : source);
+    if (isGranted) await addPhotos(await pickPhotosForRoute(route, source, maxCount));
+  }
+
+  function showPickError(): void {
+    showErrorToast(t('pickFailed'));
+  }
+
   function selectSource(source: PhotoSource): void {
     setIsPicking(true);
-    const pick = addPhotos(source)
-      .catch(() => showErrorToast(t('pickFailed')))
+    const pick = pickPhotos(source)
+      .catch(showPickError)
       .finally(() => setIsPicking(false));
     setPendingPick(pick);
   }
+
+  const addRecoveredPhotos = useEffectEvent(() => {
+    addPhotos(takeRecoveredUris(route.key)).catch(showPickError);
+  });
+  useEffect(() => addRecoveredPhotos(), []);
 
   const pickerElement = (
     <>

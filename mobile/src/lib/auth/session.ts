@@ -1,5 +1,4 @@
 import { getAccountQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
-import { signOut } from '@/lib/api/generated/sdk.gen';
 import type { SignInResult } from '@/lib/api/generated/types.gen';
 import { getDependencies } from '@/lib/dependencies';
 import { deleteOwnerDrafts } from '@/lib/drafts/draft-store';
@@ -8,6 +7,7 @@ import { resetPrivateQueries } from '@/lib/query/persistence';
 import { queryClient } from '@/lib/query/query-client';
 
 import { useSessionStore } from './session-store';
+import { revokeToken, storeSignedOutToken } from './token-revocation';
 
 export async function restoreSession(): Promise<void> {
   await useSessionStore.persist.rehydrate();
@@ -46,11 +46,14 @@ export async function endSession(): Promise<void> {
   deleteUnusedPhotos();
 }
 
+/** Works offline too: the token then waits in secure storage for `startRevocationRetries`. */
 export async function revokeAndEndSession(): Promise<void> {
   const { token } = useSessionStore.getState();
+  if (token === null) return endSession();
+  // A storage failure must not keep the member signed in.
+  await storeSignedOutToken(token).catch(() => undefined);
   await endSession();
-  // Sign-out must work offline too. The deleted token then stays valid until it expires.
-  signOut({ headers: { Authorization: `Bearer ${token}` } }).catch(() => undefined);
+  void revokeToken(token);
 }
 
 function clearOwner(): void {

@@ -1,7 +1,7 @@
 // Resizing continues after the picker closes. A form submitted meanwhile would lack the photos.
 let pendingPick: Promise<void> | undefined;
 
-export function setPendingPick(pick: Promise<void>): void {
+export function setPendingPick(pick: Promise<void> | undefined): void {
   pendingPick = pick;
 }
 
