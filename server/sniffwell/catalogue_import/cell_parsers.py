@@ -7,6 +7,8 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import TypeVar
 
+from openpyxl.utils import escape
+
 from sniffwell.core.text import fold_text
 from sniffwell.ingredients.label_splitting import split_label
 from sniffwell.nutrition.aafco import LifeStage
@@ -73,7 +75,9 @@ def is_blank(text: str) -> bool:
 def parse_text(text: str) -> str:
     if _SPREADSHEET_ERROR_PATTERN.fullmatch(text):
         raise ValueError(f"{text!r} is a spreadsheet error")
-    return _HTML_ENTITY_PATTERN.sub(lambda entity: html.unescape(entity.group()), text)
+    # Excel stores a carriage return as "_x000D_", which also survives a conversion to CSV.
+    unescaped_text = escape.unescape(text)
+    return _HTML_ENTITY_PATTERN.sub(lambda entity: html.unescape(entity.group()), unescaped_text)
 
 
 def parse_label(text: str) -> list[str]:

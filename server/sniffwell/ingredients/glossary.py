@@ -69,10 +69,11 @@ def find_glossary_entry(raw_material: str) -> GlossaryEntry | None:
 
 def _build_key(words: Iterable[str]) -> str:
     # No separator, so that "flax seed" and "flaxseed" have the same key.
-    return "".join(_normalize_word(word) for word in words)
+    return "".join(normalize_word(word) for word in words)
 
 
-def _normalize_word(word: str) -> str:
+def normalize_word(word: str) -> str:
+    """Return word in the singular and in American spelling."""
     word = _BRITISH_SPELLING_PATTERN.sub(lambda match: _AMERICAN_SPELLINGS[match.group()], word)
     if word.endswith("ies"):
         return word.removesuffix("ies") + "y"

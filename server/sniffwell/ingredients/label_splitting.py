@@ -2,16 +2,10 @@
 
 import re
 
+from sniffwell.ingredients.absence_claims import ABSENCE_CLAIM_PATTERN, AMBIGUOUS_CLAIM_PATTERN
+
 _OPENING_BRACKETS = "([{（"
 _CLOSING_BRACKETS = ")]}）"
-_SHORT_PHRASE = r"[\w-]+(?:\s+[\w-]+){0,2}"
-# "No corn, wheat or soy", as a whole sentence or bracket. Within a sentence it could be part of
-# the list: "lamb, no added sugar, chicken or turkey fat".
-ABSENCE_CLAIM_PATTERN = re.compile(
-    r"(?:^|(?<=\()|(?<=\.\s))(?:(?:contains|made with)\s+)?(?:no|without|free (?:from|of))\s+"
-    rf"{_SHORT_PHRASE}(?:,\s*{_SHORT_PHRASE}){{0,8}},?\s+n?or\s+{_SHORT_PHRASE}(?=[.!)]|$)",
-    re.IGNORECASE,
-)
 # A comma between two digits is a decimal or thousands separator, not a delimiter.
 _DELIMITER_PATTERN = re.compile(
     rf"[{re.escape(_OPENING_BRACKETS + _CLOSING_BRACKETS)};；，、،]|(?<!\d),|,(?!\d)"
@@ -62,7 +56,9 @@ def _remove_final_period(text: str) -> str:
 
 
 def _find_separator_indexes(text: str, delimiter_pattern: re.Pattern[str]) -> list[int]:
-    masked_text = ABSENCE_CLAIM_PATTERN.sub(lambda claim: " " * len(claim.group()), text)
+    masked_text = text
+    for claim_pattern in (ABSENCE_CLAIM_PATTERN, AMBIGUOUS_CLAIM_PATTERN):
+        masked_text = claim_pattern.sub(lambda claim: claim.group().replace(",", " "), masked_text)
     separator_indexes: list[int] = []
     # For each open bracket, the number of separators before it. Enclosed separators are
     # discarded only when the bracket closes, so an unclosed bracket encloses nothing.

@@ -11,12 +11,11 @@ from sniffwell.ingredients.allergen_terms import (
     Term,
 )
 from sniffwell.ingredients.tokenization import KNOWN_WORDS, tokenize_clause
+from sniffwell.ingredients.words import MISSPELLING_LENGTHS, list_deletion_variants
 
 NEUTRAL_TERM = Term()
 
 _MAX_PHRASE_LENGTH = max(len(phrase) for phrase in TERMS_BY_PHRASE)
-# A shorter word is one edit away from too many unrelated words.
-_MISSPELLING_LENGTHS = range(6, 16)
 
 
 @dataclass(frozen=True, slots=True)
@@ -51,22 +50,17 @@ def _match_longest_prefix(tokens: Phrase) -> TermMatch:
 @lru_cache(maxsize=32_768)
 def _match_misspelling(word: str) -> Term:
     """Return a may_contain term if word resembles an English stem, such as "chiken"."""
-    if word in KNOWN_WORDS or len(word) not in _MISSPELLING_LENGTHS:
+    if word in KNOWN_WORDS or len(word) not in MISSPELLING_LENGTHS:
         return NEUTRAL_TERM
-    for variant in _list_deletion_variants(word):
+    for variant in list_deletion_variants(word):
         if term := _TERMS_BY_DELETION_VARIANT.get(variant):
             return Term(may_contain=term.contains | term.may_contain)
     return NEUTRAL_TERM
 
 
-def _list_deletion_variants(word: str) -> list[str]:
-    """Two words that differ by one insertion, substitution or transposition share a variant."""
-    return [word, *(word[:index] + word[index + 1 :] for index in range(len(word)))]
-
-
 _TERMS_BY_DELETION_VARIANT = {
     variant: term
     for stem, term in TERMS_BY_STEM.items()
-    if len(stem) in _MISSPELLING_LENGTHS and (stem,) in ENGLISH_PHRASES
-    for variant in _list_deletion_variants(stem)
+    if len(stem) in MISSPELLING_LENGTHS and (stem,) in ENGLISH_PHRASES
+    for variant in list_deletion_variants(stem)
 }

@@ -43,6 +43,12 @@ def test_html_entities_are_decoded(run_import, list_products):
     assert (product["name"], product["rawMaterials"]) == ("Duck & Rice", ["Duck & rice"])
 
 
+def test_excel_line_break_escapes_are_decoded(run_import, list_products):
+    run_import("name,brand,ingredients", 'A,Tumble,"Duck,_x000D_ sweet_x000D_ potato"')
+
+    assert list_products()[0]["rawMaterials"] == ["Duck", "sweet potato"]
+
+
 def test_name_that_spans_lines_is_reported(run_import):
     result = run_import("name,brand", '"Stick,Tumble', 'Bone 6",Tumble')
 

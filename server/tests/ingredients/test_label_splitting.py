@@ -35,6 +35,11 @@ raw_material_strategy = st.sampled_from(["Lamb", "oil 1,2%", "fish (cod, hake)",
             "Beef\r\nLiver (4%,\ndried)", ["Beef", "Liver (4%, dried)"], id="one per line"
         ),
         pytest.param("Duck, sweet\npotato", ["Duck", "sweet potato"], id="line wrap"),
+        pytest.param(
+            "Duck, salt. Free from beef, egg and soy.",
+            ["Duck", "salt. Free from beef, egg and soy"],
+            id="absence claim",
+        ),
         pytest.param("Red 40,salt,4% rice", ["Red 40", "salt", "4% rice"], id="digit on one side"),
         pytest.param("Duck (4%, rice, salt", ["Duck (4%", "rice", "salt"], id="unclosed bracket"),
         pytest.param("Duck), fish (cod, hake)", ["Duck)", "fish (cod, hake)"], id="unopened"),
