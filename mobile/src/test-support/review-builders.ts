@@ -1,6 +1,7 @@
 import type {
   OwnReviewStatus,
   ProductReview,
+  ProductReviewPage,
   RecommendationList,
   Segment,
 } from '@/lib/api/generated/types.gen';
@@ -28,6 +29,10 @@ export function buildReview(overrides: Partial<ProductReview> = {}): ProductRevi
     highlightedWords: [],
     ...overrides,
   };
+}
+
+export function buildReviewPage(items: ProductReview[]): ProductReviewPage {
+  return { items, nextCursor: null, viewerCounts: null };
 }
 
 export function buildOwnReviewStatus(overrides: Partial<OwnReviewStatus> = {}): OwnReviewStatus {

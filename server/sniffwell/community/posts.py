@@ -1,6 +1,7 @@
+from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
-from sniffwell.community.models import Post, PostLike
+from sniffwell.community.models import Comment, Post, PostLike
 from sniffwell.community.schemas import (
     CreatedPost,
     PostDetail,
@@ -10,13 +11,14 @@ from sniffwell.community.schemas import (
 )
 from sniffwell.community.search import index_post, unindex_posts
 from sniffwell.core.clock import Clock
-from sniffwell.core.content import check_authorship, check_not_hidden
+from sniffwell.core.content import ContentStatus, check_authorship, check_not_hidden
 from sniffwell.core.database import lock_row
 from sniffwell.live_updates.models import LiveUpdateType
 from sniffwell.live_updates.service import publish_live_update
 from sniffwell.media.service import replace_attachments
 from sniffwell.points.ledger import PointSubject, award_points, reverse_points
 from sniffwell.points.models import PointReason
+from sniffwell.users.blocks import select_blocked_ids
 from sniffwell.users.models import User
 from sniffwell.users.service import lock_user
 
@@ -74,8 +76,19 @@ def set_post_like(
 
 
 def build_post_detail(session: Session, viewer: User | None, post: Post) -> PostDetail:
-    is_liked = viewer is not None and session.get(PostLike, (post.id, viewer.id)) is not None
-    return PostDetail(**dict(PostSummary.model_validate(post)), is_liked=is_liked)
+    """comment_count omits the members whom viewer has blocked, as the comment list does."""
+    detail = PostDetail(**dict(PostSummary.model_validate(post)), is_liked=False)
+    if viewer is None:
+        return detail
+    like_exists = exists().where(PostLike.post_id == post.id, PostLike.user_id == viewer.id)
+    statement = select(like_exists, func.count(Comment.id)).where(
+        Comment.post_id == post.id,
+        Comment.status == ContentStatus.VISIBLE,
+        Comment.author_id.in_(select_blocked_ids(viewer.id)),
+    )
+    detail.is_liked, blocked_comment_count = session.execute(statement).one()
+    detail.comment_count -= blocked_comment_count
+    return detail
 
 
 def _save_fields(session: Session, post: Post, fields: PostFields) -> None:

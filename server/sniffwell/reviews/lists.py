@@ -3,7 +3,6 @@ from sqlalchemy.orm import Session, selectinload
 
 from sniffwell.core.content import ContentStatus
 from sniffwell.core.pagination import fetch_page
-from sniffwell.products.service import get_product
 from sniffwell.reviews.keyword_extraction import find_words_with_stem, stem_word
 from sniffwell.reviews.models import Review, ReviewKeyword
 from sniffwell.reviews.schemas import (
@@ -13,6 +12,7 @@ from sniffwell.reviews.schemas import (
     ReviewDetail,
     ReviewFilters,
 )
+from sniffwell.reviews.viewer_counts import find_viewer_counts
 from sniffwell.users.blocks import exclude_blocked_authors
 from sniffwell.users.models import User
 
@@ -24,9 +24,9 @@ _SELECT_REVIEWS = select(Review).options(selectinload(Review.author), selectinlo
 def list_product_reviews(
     session: Session, viewer: User | None, product_id: int, filters: ReviewFilters
 ) -> ProductReviewPage:
-    product = get_product(session, product_id)
+    viewer_counts = find_viewer_counts(session, viewer, product_id)
     statement = _SELECT_REVIEWS.where(
-        Review.product_id == product.id,
+        Review.product_id == product_id,
         Review.status == ContentStatus.VISIBLE,
         exclude_blocked_authors(Review.author_id, viewer),
     )
@@ -49,7 +49,7 @@ def list_product_reviews(
         )
         for review in reviews
     ]
-    return ProductReviewPage(items=items, next_cursor=next_cursor)
+    return ProductReviewPage(items=items, next_cursor=next_cursor, viewer_counts=viewer_counts)
 
 
 def list_own_reviews(session: Session, author_id: int, cursor: str | None) -> OwnReviewPage:

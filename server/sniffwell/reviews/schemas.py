@@ -8,7 +8,7 @@ from sniffwell.core.schemas import Id, RequestModel, ResponseModel, UserText
 from sniffwell.core.species import AgeGroup, Species
 from sniffwell.media.schemas import MediaUrl
 from sniffwell.points.schemas import PointAward
-from sniffwell.products.schemas import MAX_QUERY_LENGTH, ProductSummary
+from sniffwell.products.schemas import MAX_QUERY_LENGTH, ProductKeyword, ProductSummary
 from sniffwell.reviews.models import UsagePeriod
 from sniffwell.users.schemas import UserSummary
 
@@ -70,8 +70,15 @@ class ProductReview(ReviewDetail):
     )
 
 
+class ReviewCounts(ResponseModel):
+    review_count: int
+    keywords: list[ProductKeyword]
+
+
 class ProductReviewPage(CursorPage[ProductReview]):
-    pass
+    viewer_counts: ReviewCounts | None = Field(
+        description="The product's counts without blocked authors. Null if it has none."
+    )
 
 
 class OwnReview(ReviewDetail):

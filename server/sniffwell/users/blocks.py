@@ -1,6 +1,6 @@
 """A block hides one member's posts, comments and reviews from the blocker only."""
 
-from sqlalchemy import ColumnElement, delete, exists, select, true
+from sqlalchemy import ColumnElement, Select, delete, exists, select, true
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from sniffwell.core.errors import InvalidFieldError, NotFoundError
@@ -40,10 +40,14 @@ def list_blocked_users(
     return fetch_page(session, statement, [User.id], cursor)
 
 
+def select_blocked_ids(blocker_id: int) -> Select[int]:
+    return select(Block.blocked_id).where(Block.blocker_id == blocker_id)
+
+
 def exclude_blocked_authors(
     author_id_column: InstrumentedAttribute[int], viewer: User | None
 ) -> ColumnElement[bool]:
     """Return a WHERE condition that omits rows whose author viewer has blocked."""
     if viewer is None:
         return true()
-    return author_id_column.not_in(select(Block.blocked_id).where(Block.blocker_id == viewer.id))
+    return author_id_column.not_in(select_blocked_ids(viewer.id))

@@ -35,7 +35,7 @@ export function ProductReviewList({ product, initialFilters, onRefresh }: Produc
   return (
     <>
       <Column paddingVertical="xs">
-        <KeywordChips keywords={product.keywords} filterState={filterState} />
+        <KeywordChips filterState={filterState} />
         <ReviewFilterBar filterState={filterState} />
       </Column>
       <Divider />

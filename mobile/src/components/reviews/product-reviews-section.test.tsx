@@ -5,7 +5,7 @@ import { pressButton } from '@/test-support/form-actions';
 import { getRequests, mockApi, mockApiError } from '@/test-support/mock-api';
 import { buildProductDetail } from '@/test-support/product-builders';
 import { getCurrentRoute, renderScreen } from '@/test-support/render-screen';
-import { buildReview } from '@/test-support/review-builders';
+import { buildReview, buildReviewPage } from '@/test-support/review-builders';
 
 const REVIEWS_ROUTE = 'GET /products/1/reviews';
 const params = { productId: '1' };
@@ -22,7 +22,7 @@ beforeEach(() => {
   const keywords = [{ word: 'coat', count: 4 }];
   mockApi('GET /products/1', buildProductDetail({ reviewCount: 4, avgRating: 5, keywords }));
   mockApi('GET /pets', { items: [buildPet()] });
-  mockApi(REVIEWS_ROUTE, { items: [buildReview({ sponsored: true })], nextCursor: null });
+  mockApi(REVIEWS_ROUTE, buildReviewPage([buildReview({ sponsored: true })]));
 });
 
 it('shows the pet, usage period and label of a review', async () => {
@@ -33,15 +33,24 @@ it('shows the pet, usage period and label of a review', async () => {
 });
 
 it('highlights the selected keyword', async () => {
-  mockApi(REVIEWS_ROUTE, ({ query }) => ({
-    items: [buildReview({ highlightedWords: query.keyword ? [query.keyword] : [] })],
-    nextCursor: null,
-  }));
+  mockApi(REVIEWS_ROUTE, ({ query }) =>
+    buildReviewPage([buildReview({ highlightedWords: query.keyword ? [query.keyword] : [] })]),
+  );
   await renderScreen('Product', { params });
 
   await pressChip('coat 4');
 
   expect(await screen.findByTestId('highlighted-word')).toHaveTextContent('coat');
+});
+
+it('counts a keyword without the reviews of blocked members', async () => {
+  const viewerCounts = { reviewCount: 3, keywords: [{ word: 'coat', count: 3 }] };
+  mockApi(REVIEWS_ROUTE, { ...buildReviewPage([buildReview()]), viewerCounts });
+
+  await renderScreen('Product', { params, account: buildAccount() });
+
+  expect(await screen.findByRole('checkbox', { name: 'coat 3' })).toBeOnTheScreen();
+  expect(getRequests(REVIEWS_ROUTE)).toHaveLength(1);
 });
 
 it('combines the star, breed and sponsorship filters', async () => {
@@ -60,7 +69,7 @@ it('combines the star, breed and sponsorship filters', async () => {
 it('clears filters that match nothing', async () => {
   await renderScreen('Product', { params });
   await screen.findByTestId('review-card');
-  mockApi(REVIEWS_ROUTE, { items: [], nextCursor: null });
+  mockApi(REVIEWS_ROUTE, buildReviewPage([]));
   await pressChip('Not sponsored');
 
   await pressButton('Clear filters');
@@ -70,7 +79,7 @@ it('clears filters that match nothing', async () => {
 
 it('opens the whole list with the same filters', async () => {
   const items = ['1', '2', '3', '4'].map((id) => buildReview({ id }));
-  mockApi(REVIEWS_ROUTE, { items, nextCursor: null });
+  mockApi(REVIEWS_ROUTE, buildReviewPage(items));
   await renderScreen('Product', { params });
   await pressChip('coat 4');
 
@@ -84,7 +93,7 @@ it('retries reviews that failed to load', async () => {
   mockApiError(REVIEWS_ROUTE, 500, 'INTERNAL_ERROR');
   await renderScreen('Product', { params });
   await screen.findByText('We couldn’t load this');
-  mockApi(REVIEWS_ROUTE, { items: [buildReview()], nextCursor: null });
+  mockApi(REVIEWS_ROUTE, buildReviewPage([buildReview()]));
 
   await pressButton('Try again');
 

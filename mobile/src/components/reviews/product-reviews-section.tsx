@@ -23,7 +23,7 @@ export function ProductReviewsSection({ product }: { product: ProductDetail }) {
         ) : (
           <ReviewsEmptyState filterState={filterState} isCompact />
         )}
-        <KeywordChips keywords={product.keywords} filterState={filterState} wrap />
+        <KeywordChips filterState={filterState} wrap />
       </Column>
       {hasReviews && <ReviewPreview product={product} filterState={filterState} />}
     </>

@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { OptionMenu } from '@/components/ui/option-menu';
-import type { ProductKeyword } from '@/lib/api/generated/types.gen';
 import type { ReviewFilterState } from '@/lib/reviews/use-review-filters';
 
 const RATINGS = [5, 4, 3, 2, 1];
 
 interface KeywordChipsProps {
-  keywords: ProductKeyword[];
   filterState: ReviewFilterState;
   wrap?: boolean;
 }
 
-export function KeywordChips({ keywords, filterState, wrap }: KeywordChipsProps) {
+export function KeywordChips({ filterState, wrap }: KeywordChipsProps) {
   const { filters, updateFilters } = filterState;
+  const { keywords } = filterState.counts;
   if (keywords.length === 0) return null;
   return (
     <ChipRow wrap={wrap}>

@@ -30,7 +30,7 @@ export function ReviewPreview({ product, filterState }: ReviewPreviewProps) {
   ));
   const seeAllLabel = filterState.isFiltered
     ? t('seeAllMatching')
-    : t('seeAll', { total: formatNumber(product.reviewCount) });
+    : t('seeAll', { total: formatNumber(filterState.counts.reviewCount) });
 
   function openAllReviews(): void {
     navigation.navigate('ProductReviews', { productId: product.id, ...filterState.filters });

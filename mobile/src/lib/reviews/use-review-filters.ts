@@ -5,8 +5,10 @@ import type {
   ListProductReviewsData,
   PetDetail,
   ProductDetail,
+  ReviewCounts,
 } from '@/lib/api/generated/types.gen';
 
+import { useReviewCounts } from './review-queries';
 import { useEligiblePets } from './use-eligible-pets';
 
 export interface ReviewFilterState {
@@ -14,6 +16,7 @@ export interface ReviewFilterState {
   /** The request parameters for `filters`. */
   query: ListProductReviewsData['query'];
   isFiltered: boolean;
+  counts: ReviewCounts;
   /** The pet that `filters.hasSameBreed` refers to. */
   pet: PetDetail | undefined;
   updateFilters: (changes: ReviewFilters) => void;
@@ -26,9 +29,10 @@ export function useReviewFilters(
 ): ReviewFilterState {
   const [filters, setFilters] = useState(initialFilters);
   const pet = useEligiblePets(product).defaultPet;
+  const counts = useReviewCounts(product);
   const query = {
     // A keyword that has lost its chip could not be turned off, so it no longer filters.
-    keyword: product.keywords.find(({ word }) => word === filters.keyword)?.word,
+    keyword: counts.keywords.find(({ word }) => word === filters.keyword)?.word,
     rating: filters.rating,
     breedId: filters.hasSameBreed ? pet?.breedId : undefined,
     excludeSponsored: filters.excludesSponsored || undefined,
@@ -37,6 +41,7 @@ export function useReviewFilters(
     filters,
     query,
     isFiltered: Object.values(query).some((value) => value !== undefined),
+    counts,
     pet,
     updateFilters: (changes) => setFilters({ ...filters, ...changes }),
     clearFilters: () => setFilters({}),
