@@ -64,6 +64,25 @@ it('closes and reports the earned points after posting', async () => {
   expect(getCurrentRoute()?.name).toBe(PREVIOUS_ROUTE_NAME);
 });
 
+it('says why a review near the daily limit earned fewer points', async () => {
+  mockApi('POST /reviews', { ...buildReview(), pointAward: { amount: 10, isLimited: true } });
+  await renderReviewForm();
+
+  await submitNewReview();
+
+  expect(
+    await screen.findByText(/You earned 10 points. You’ve reached today’s points limit./),
+  ).toBeOnTheScreen();
+});
+
+it('shows no ad', async () => {
+  await renderReviewForm();
+
+  await screen.findByLabelText('Your review');
+
+  expect(screen.queryByText('Ad')).toBeNull();
+});
+
 it('blocks a body under 20 characters', async () => {
   await renderReviewForm();
 
