@@ -2,7 +2,7 @@
 
 import re
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Self
 
 from pydantic import (
     AwareDatetime,
@@ -62,6 +62,11 @@ class _CamelCaseModel(BaseModel):
 
 class RequestModel(_CamelCaseModel):
     model_config = ConfigDict(extra="forbid", allow_inf_nan=False)
+
+    @classmethod
+    def read_fields(cls, source: object) -> Self:
+        """Copy this model's fields from a row or a larger model, without validating them again."""
+        return cls.model_construct(**{name: getattr(source, name) for name in cls.model_fields})
 
 
 class ResponseModel(_CamelCaseModel):

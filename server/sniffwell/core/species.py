@@ -1,10 +1,15 @@
-"""Species and age groups, shared by pets, products and reviews."""
+"""Species, age groups and weights, shared by pets, products and reviews."""
 
 from datetime import date
 from enum import StrEnum
+from typing import Annotated
+
+from pydantic import Field
 
 ADULT_AGE_MONTHS = 12
 SENIOR_AGE_MONTHS = 7 * 12
+
+WeightKg = Annotated[float, Field(ge=0.1, le=150)]
 
 
 class Species(StrEnum):

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from sniffwell.core.database import select_for_update
 from sniffwell.dictionary.models import DictionaryEntry
 from sniffwell.dictionary.schemas import DictionaryEntryFields, Key
-from sniffwell.dictionary.service import apply_fields, build_name_key, read_fields
+from sniffwell.dictionary.service import apply_fields, build_name_key
 
 REFERENCE_ENTRIES_PATH = Path(__file__).with_name("reference_entries.json")
 
@@ -36,5 +36,9 @@ def load_dictionary_entries(session: Session, references: list[ReferenceEntry]) 
             entry = DictionaryEntry(reference_key=reference.key, version=0)
             apply_fields(entry, reference)
             session.add(entry)
-        elif not entry.edited_by_moderator and read_fields(entry) != read_fields(reference):
+        elif not entry.edited_by_moderator and _has_changed(entry, reference):
             apply_fields(entry, reference)
+
+
+def _has_changed(entry: DictionaryEntry, reference: ReferenceEntry) -> bool:
+    return DictionaryEntryFields.read_fields(entry) != DictionaryEntryFields.read_fields(reference)

@@ -35,7 +35,7 @@ def create_entry(
         subject_id=entry.id,
         subject_title=entry.name,
         before={},
-        after=read_fields(entry),
+        after=DictionaryEntryFields.read_fields(entry),
     )
     return entry
 
@@ -47,7 +47,7 @@ def update_entry(
     entry = lock_row(session, DictionaryEntry, entry_id)
     check_version(entry, update.version)
     _check_less_strict_confirmed(entry, update)
-    previous_fields = read_fields(entry)
+    previous_fields = DictionaryEntryFields.read_fields(entry)
     _save_moderator_edit(session, entry, update)
     record_moderator_action(
         session,
@@ -57,7 +57,7 @@ def update_entry(
         subject_id=entry.id,
         subject_title=entry.name,
         before=previous_fields,
-        after=read_fields(entry),
+        after=DictionaryEntryFields.read_fields(entry),
     )
     return entry
 
@@ -66,16 +66,9 @@ def build_name_key(name: str) -> str:
     return " ".join(fold_text(name).split())[:MAX_NAME_KEY_LENGTH]
 
 
-def read_fields(source: DictionaryEntry | DictionaryEntryFields) -> DictionaryEntryFields:
-    """Return only the editable fields of source."""
-    return DictionaryEntryFields.model_construct(
-        **{name: getattr(source, name) for name in DictionaryEntryFields.model_fields}
-    )
-
-
 def apply_fields(entry: DictionaryEntry, fields: DictionaryEntryFields) -> None:
     """Copy the editable fields to entry and increment its version."""
-    for name, value in read_fields(fields):
+    for name, value in DictionaryEntryFields.read_fields(fields):
         setattr(entry, name, value)
     entry.name_key = build_name_key(fields.name)
     entry.version += 1

@@ -44,7 +44,7 @@ def end_campaign(session: Session, clock: Clock, moderator_id: int, campaign_id:
     moderator = lock_user(session, moderator_id)
     campaign = lock_row(session, Campaign, campaign_id)
     check_campaign_active(clock, campaign)
-    fields = _read_fields(campaign)
+    fields = CampaignFields.read_fields(campaign)
     fields.ends_at = clock.get_now()
     _save_campaign(session, clock, moderator, campaign, fields)
     return campaign
@@ -55,21 +55,15 @@ def _check_ends_in_future(clock: Clock, fields: CampaignFields) -> None:
         raise InvalidFieldError("endsAt", f"ends_at={fields.ends_at.isoformat()} has passed")
 
 
-def _read_fields(source: Campaign | CampaignFields) -> CampaignFields:
-    return CampaignFields.model_construct(
-        **{name: getattr(source, name) for name in CampaignFields.model_fields}
-    )
-
-
 def _save_campaign(
     session: Session, clock: Clock, moderator: User, campaign: Campaign, fields: CampaignFields
 ) -> None:
     is_new = campaign.version == 0
-    previous_fields: Snapshot = {} if is_new else _read_fields(campaign)
+    previous_fields: Snapshot = {} if is_new else CampaignFields.read_fields(campaign)
     if fields.photo_url:
         adopt_uploads(session, moderator.id, [fields.photo_url])
     replace_attachments(session, None, [campaign.photo_url], [fields.photo_url])
-    for name, value in _read_fields(fields):
+    for name, value in CampaignFields.read_fields(fields):
         setattr(campaign, name, value)
     campaign.version += 1
     session.add(campaign)
@@ -82,6 +76,6 @@ def _save_campaign(
         subject_id=campaign.id,
         subject_title=campaign.title,
         before=previous_fields,
-        after=_read_fields(campaign),
+        after=CampaignFields.read_fields(campaign),
     )
     publish_live_update(session, clock, LiveUpdateType.CAMPAIGN, campaign.id)

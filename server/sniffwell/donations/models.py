@@ -5,6 +5,7 @@ from sqlalchemy import String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sniffwell.core.models import Base, PrimaryKey
+from sniffwell.media.models import MEDIA_URL_TYPE
 
 MAX_TITLE_LENGTH = 60
 MAX_SHELTER_NAME_LENGTH = 60
@@ -27,7 +28,7 @@ class Campaign(Base):
     title: Mapped[str] = mapped_column(String(MAX_TITLE_LENGTH))
     shelter_name: Mapped[str] = mapped_column(String(MAX_SHELTER_NAME_LENGTH))
     shelter_description: Mapped[str] = mapped_column(String(MAX_SHELTER_DESCRIPTION_LENGTH))
-    photo_url: Mapped[str | None] = mapped_column(String(64))
+    photo_url: Mapped[str | None] = mapped_column(MEDIA_URL_TYPE)
     goal_points: Mapped[int]
     raised_points: Mapped[int] = mapped_column(default=0)
     donor_count: Mapped[int] = mapped_column(default=0)

@@ -3,7 +3,7 @@ from datetime import date
 from pydantic import Field
 
 from sniffwell.core.schemas import Id, RequestModel, ResponseModel, UserText
-from sniffwell.core.species import AgeGroup, Species
+from sniffwell.core.species import AgeGroup, Species, WeightKg
 from sniffwell.ingredients.allergens import Allergen
 from sniffwell.media.schemas import MediaUrl
 from sniffwell.pets.models import MAX_PET_NAME_LENGTH
@@ -24,7 +24,7 @@ class PetFields(RequestModel):
     species: Species
     breed_id: Id
     birth_date: date
-    weight_kg: float | None = Field(default=None, ge=0.1, le=150)
+    weight_kg: WeightKg | None = None
     neutered: bool = False
     avoided_allergens: list[Allergen] = Field(default=[], max_length=len(Allergen))
     photo_url: MediaUrl | None = None

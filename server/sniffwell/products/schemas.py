@@ -3,7 +3,7 @@ from datetime import date, datetime
 from pydantic import ConfigDict, Field
 
 from sniffwell.core.schemas import Id, RequestModel, ResponseModel, UserText
-from sniffwell.core.species import Species
+from sniffwell.core.species import Species, WeightKg
 from sniffwell.ingredients.allergens import Allergen, AllergenStatus
 from sniffwell.nutrition.aafco import LifeStage, NutrientVerdict
 from sniffwell.nutrition.analysis import FoodForm, Nutrient
@@ -29,7 +29,7 @@ class ProductSearch(RequestModel):
 class PortionParameters(RequestModel):
     species: Species
     birth_date: date
-    weight_kg: float | None = Field(default=None, ge=0.1, le=150)
+    weight_kg: WeightKg | None = None
     neutered: bool = False
 
 
@@ -59,7 +59,7 @@ class ProductSummary(_CatalogueModel):
     avg_rating: float = Field(description="0 without reviews.")
     review_count: int
     allergens: list[ProductAllergen] = Field(description="Only contains and mayContain results.")
-    has_unknown_allergens: bool = Field(description="The label is missing or mostly unrecognized.")
+    has_unknown_allergens: bool = Field(description="The label is missing or unreadable.")
 
 
 class ProductPage(ResponseModel):

@@ -54,7 +54,7 @@ def publish_event(
     check_version(event, version)
     if event.is_published:
         raise TrialStatusError(f"event_id={event.id} is published already")
-    _check_deadline_in_future(clock, _read_fields(event))
+    _check_deadline_in_future(clock, TrialEventFields.read_fields(event))
     event.is_published = True
     event.version += 1
     record_event_action(
@@ -110,12 +110,9 @@ def _check_schedule(clock: Clock, fields: TrialEventFields) -> None:
         )
 
 
-def _read_fields(event: TrialEvent) -> TrialEventFields:
-    return TrialEventFields.model_validate(event, from_attributes=True)
-
-
 def _build_snapshot(event: TrialEvent) -> dict[str, object]:
-    return {**_read_fields(event).model_dump(mode="json"), "productName": event.product.full_name}
+    fields = TrialEventFields.read_fields(event)
+    return {**fields.model_dump(mode="json"), "productName": event.product.full_name}
 
 
 def _save_fields(
