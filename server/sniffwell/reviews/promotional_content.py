@@ -10,7 +10,7 @@ _CONTACT_PATTERN = re.compile(
     | \w@[\w-]+\.[a-z]{2}
     | \w\.(com|net|org|io|biz|xyz|co\.uk|kr)\b
     # These domains need a path, because they are also words that can follow a missing space.
-    | \w\.(app|be|co|ee|gg|info|link|ly|me|shop|site|store|to|us)/\w
+    | \w\.(app|be|ca|co|de|ee|eu|fr|gg|info|jp|link|ly|me|nl|shop|site|store|to|us)/\w
     """,
     re.VERBOSE | re.IGNORECASE | re.ASCII,
 )

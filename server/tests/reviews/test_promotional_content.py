@@ -10,6 +10,7 @@ from sniffwell.reviews.promotional_content import contains_link_or_email
         "See www.example.test",
         "Cheaper at example.com.",
         "Code at example.me/deal",
+        "Buy it at example.de/kibble",
         "Write to deals@example.test",
         "ｅｘａｍｐｌｅ．ｃｏｍ",
         "example.com에서 구매",
