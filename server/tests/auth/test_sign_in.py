@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from sniffwell.auth.models import SignInCode
+from sniffwell.users.models import User
 from tests.support.concurrency import count_status_codes, run_in_parallel
 from tests.support.responses import get_body, get_error
 from tests.support.sign_in import (
@@ -19,6 +20,19 @@ def test_first_sign_in_creates_member(client):
 
     assert result["isNewUser"] is True
     assert (result["user"]["role"], result["user"]["pointBalance"]) == ("member", 0)
+
+
+def test_first_sign_in_generates_nickname_of_at_most_12_characters(client, monkeypatch):
+    monkeypatch.setattr("secrets.choice", lambda prefixes: "Biscuit")
+    monkeypatch.setattr("secrets.randbelow", lambda upper_bound: upper_bound - 1)
+
+    assert get_body(sign_in(client))["user"]["nickname"] == "Biscuit99999"
+
+
+def test_first_sign_in_records_acceptance_of_terms(client, session, clock):
+    sign_in(client)
+
+    assert session.scalar(select(User.terms_accepted_at)) == clock.now
 
 
 def test_issued_token_authenticates(client):

@@ -1,5 +1,6 @@
 import jwt
 
+from sniffwell.users.service import lock_user, revoke_moderator_role
 from tests.support.members import suspend_member
 from tests.support.responses import get_body, get_error
 from tests.support.sign_in import sign_in
@@ -42,3 +43,10 @@ def test_suspension_applies_to_an_existing_token(member):
     suspend_member(member)
 
     assert get_error(member.put("/me", json={"nickname": "Ada"})) == (403, "ACCOUNT_SUSPENDED")
+
+
+def test_revoked_role_applies_to_an_existing_token(moderator, session):
+    revoke_moderator_role(lock_user(session, int(moderator.id)))
+    session.commit()
+
+    assert get_error(moderator.get("/moderator/reports")) == (403, "FORBIDDEN")

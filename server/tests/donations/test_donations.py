@@ -5,7 +5,9 @@ from tests.support.donations import create_campaign, get_campaign, grant_points,
 from tests.support.live_updates import receive_topics, subscribe_to_topics
 from tests.support.members import create_member, suspend_member
 from tests.support.points import get_balance
+from tests.support.products import create_product
 from tests.support.responses import get_body, get_error
+from tests.support.reviews import create_review, delete_review
 
 
 @pytest.fixture
@@ -39,6 +41,15 @@ def test_donation_of_200_from_balance_of_150_is_refused(member, campaign):
 
     assert get_error(response) == (409, "INSUFFICIENT_POINTS")
     assert (get_balance(member), get_campaign(member, campaign)["raisedPoints"]) == (150, 0)
+
+
+def test_reversal_after_donation_makes_balance_negative(client, member, campaign):
+    reviews = [create_review(member, create_product(client, name=name)) for name in ("Cod", "Duck")]
+    post_donation(member, campaign, 100)
+
+    delete_review(member, reviews[0])
+
+    assert (get_balance(member), get_campaign(member, campaign)["raisedPoints"]) == (-50, 100)
 
 
 @pytest.mark.parametrize("amount", [0, -100, 50, 150, 100.5, 10**30, None])

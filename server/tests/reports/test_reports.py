@@ -99,3 +99,21 @@ def test_hidden_comment_is_listed_for_its_author_but_not_counted(client, member,
 
     assert comment["hiddenReason"] == "pendingModeration"
     assert get_post(member, post)["commentCount"] == 0
+
+
+def test_hidden_comment_cannot_be_edited(client, member):
+    comment = create_comment(member, create_post(member))
+    create_reports(client, "comment", comment)
+
+    response = member.put(f"/comments/{comment['id']}", json={"body": "Sorry!"})
+
+    assert get_error(response) == (409, "CONTENT_HIDDEN")
+
+
+@pytest.mark.parametrize(
+    "reason", ["advertising", "abuse", "animalCruelty", "dangerousAdvice", "privacy", "other"]
+)
+def test_report_keeps_its_reason(member, other_member, reason):
+    response = send_report(other_member, "post", create_post(member), reason=reason)
+
+    assert get_body(response)["reason"] == reason

@@ -56,6 +56,20 @@ def test_moderator_racing_two_schedulers_draws_once(
     assert [len(list_notification_types(member)) for member in members] == [1] * applicant_count
 
 
+def test_winners_follow_the_order_of_the_secure_random_source(
+    client, event, clock, dependencies, monkeypatch
+):
+    monkeypatch.setattr(
+        "random.SystemRandom.shuffle", lambda generator, ids: ids.sort(reverse=True)
+    )
+    members = create_applicants(client, event, 3)
+    clock.now = ANNOUNCE_AT
+
+    run_trial_jobs(dependencies)
+
+    assert list(map(get_application_status, members)) == ["notSelected", "selected", "selected"]
+
+
 def test_draw_fills_the_slots_from_several_batches(client, moderator, event, clock, monkeypatch):
     monkeypatch.setattr("sniffwell.trials.draw.ELIGIBILITY_BATCH_SIZE", 1)
     create_applicants(client, event, 3)
