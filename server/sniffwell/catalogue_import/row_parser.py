@@ -117,8 +117,8 @@ class RowParser:
         text = self._parse_cell(row, "barcode", str)
         if text is None:
             return None
-        # Exports write ="0123" or '0123 to keep leading zeros.
-        barcode = parse_barcode(text.strip("=\"'"))
+        # Exports write ="0123" or '0123 to keep leading zeros, and 123.0 for a numeric column.
+        barcode = parse_barcode(text.strip("=\"'").removesuffix(".0"))
         if barcode is None:
             cause = f"dropped {text!r}, which is not a valid GTIN of 8, 12, 13 or 14 digits"
             self._add_warning(row, "barcode", cause)

@@ -90,6 +90,12 @@ def test_brand_may_be_blank_with_a_barcode(run_import, list_products):
     assert list_products()[0]["brand"] == ""
 
 
+def test_barcode_exported_as_a_float_is_kept(run_import, list_products):
+    run_import("EAN,name,brand", "96385074.0,A,Tumble")
+
+    assert list_products()[0]["barcode"] == "00000096385074"
+
+
 def test_invalid_barcode_is_dropped_with_a_warning(run_import, list_products):
     result = run_import("EAN,name,brand", "4.00638E+12,A,Tumble")
 
