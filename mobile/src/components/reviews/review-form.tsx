@@ -24,7 +24,7 @@ import {
   type ReviewFormValues,
 } from '@/lib/reviews/review-form-schema';
 import { getReviewDraftKey, useSaveReview } from '@/lib/reviews/review-mutations';
-import { useEligiblePets } from '@/lib/reviews/use-eligible-pets';
+import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 
 import { RatingField } from './rating-field';
 import { ReviewPetField } from './review-pet-field';

@@ -10,7 +10,7 @@ import { ChipRow } from '@/components/ui/chip-row';
 import { Field } from '@/components/ui/field';
 import type { ProductSummary, ReviewDetail } from '@/lib/api/generated/types.gen';
 import type { ReviewFormInput, ReviewFormValues } from '@/lib/reviews/review-form-schema';
-import { useEligiblePets } from '@/lib/reviews/use-eligible-pets';
+import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 
 interface ReviewPetFieldProps {
   form: UseFormReturn<ReviewFormInput, unknown, ReviewFormValues>;

@@ -21,7 +21,7 @@ import { buildTextSchema } from '@/lib/forms/field-schemas';
 import { formatDate, formatDateTime } from '@/lib/text/format-date';
 import { getIneligibilityMessage } from '@/lib/trials/trial-labels';
 import { useCreateTrialApplication } from '@/lib/trials/trial-mutations';
-import { useMatchingPets } from '@/lib/trials/use-matching-pets';
+import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 
 import { AddPetLink } from './add-pet-link';
 
@@ -34,7 +34,7 @@ interface ApplicationFormProps {
 
 export function ApplicationForm({ event, onSaved }: ApplicationFormProps) {
   const { t } = useTranslation('trials');
-  const { pets, defaultPet: pet } = useMatchingPets(event.product);
+  const { pets, defaultPet: pet } = useEligiblePets(event.product);
   const createApplication = useCreateTrialApplication(event.id);
   const form = useForm({
     resolver: zodResolver(z.object({ message: buildTextSchema(0, MAX_MESSAGE_LENGTH) })),

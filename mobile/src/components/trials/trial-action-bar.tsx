@@ -11,7 +11,7 @@ import { showToast } from '@/lib/feedback/toast';
 import { formatDateTime } from '@/lib/text/format-date';
 import { getIneligibilityMessage } from '@/lib/trials/trial-labels';
 import { useWithdrawTrialApplication } from '@/lib/trials/trial-mutations';
-import { useMatchingPets } from '@/lib/trials/use-matching-pets';
+import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 
 import { AddPetLink } from './add-pet-link';
 import { hasWinnerActions, WinnerButtons } from './winner-buttons';
@@ -36,7 +36,7 @@ export function TrialActionBar({ event }: EventProps) {
 function ApplyBar({ event }: EventProps) {
   const { t } = useTranslation('trials');
   const navigation = useNavigation();
-  const { defaultPet } = useMatchingPets(event.product);
+  const { defaultPet } = useEligiblePets(event.product);
   const ineligibilityMessage = getIneligibilityMessage(event);
   const isPetMissing = event.ineligibilityReason === 'noMatchingPet';
   const petName = ineligibilityMessage ? undefined : defaultPet?.name;

@@ -11,7 +11,7 @@ import { TextLink } from '@/components/ui/text-link';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import type { TrialEventDetail } from '@/lib/api/generated/types.gen';
 import { useOpenProduct } from '@/lib/products/use-open-product';
-import { useMatchingPets } from '@/lib/trials/use-matching-pets';
+import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 
 import { ApplicationNotice } from './application-notice';
 import { BarNotice } from './bar-notice';
@@ -27,7 +27,7 @@ export function TrialDetails({ event }: { event: TrialEventDetail }) {
   const { width } = useWindowDimensions();
   const openProduct = useOpenProduct();
   const { product, application } = event;
-  const { pets, defaultPet } = useMatchingPets(product);
+  const { pets, defaultPet } = useEligiblePets(product);
   const pet = pets.find(({ id }) => id === application?.petId) ?? defaultPet;
   return (
     <>

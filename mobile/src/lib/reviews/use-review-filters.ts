@@ -9,7 +9,7 @@ import type {
 } from '@/lib/api/generated/types.gen';
 
 import { useReviewCounts } from './review-queries';
-import { useEligiblePets } from './use-eligible-pets';
+import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 
 export interface ReviewFilterState {
   filters: ReviewFilters;
