@@ -76,13 +76,15 @@ def _load_pending_ingredient(context: SampleContext, member_id: int) -> None:
     product_index = 0
     fields = _prefill_fields(context, CatalogueRequestType.INGREDIENT, product_index)
     fields.analysis.phosphorus = 0.9
+    fields.member_note = "It’s in small print on the back of the bag."
     fields.photo_urls = _upload_label_photos(context, member_id, fields, product_index)
     _submit_request(context, member_id, fields, age=timedelta(minutes=35))
 
 
 def _load_suspended_member(context: SampleContext, moderator_id: int) -> None:
+    sign_up_clock = context.create_past_clock(timedelta(days=6))
+    member = create_user(context.session, sign_up_clock, "couponking@example.com", "couponking")
     clock = context.create_past_clock(timedelta(hours=1))
-    member = create_user(context.session, clock, "couponking@example.com", "couponking")
     reason = "Kept posting discount codes after two warnings."
     suspend_member(context.session, clock, moderator_id, member.id, reason)
 

@@ -2,6 +2,7 @@
 
 import tomllib
 from datetime import date, datetime, timedelta
+from itertools import cycle
 from pathlib import Path
 from random import Random
 
@@ -29,6 +30,13 @@ MESSAGE_PATTERNS = [
     "{} has a sensitive stomach, and I keep notes on everything.",
     "A friend recommended this, and I would love to see what {} thinks.",
     "First time applying. {} says please!",
+    "I can post photos from the first day to the last.",
+    "Our vet suggested more variety for {}.",
+    "We adopted {} in the spring and are still learning what works.",
+    "No store near us carries this brand, so this is our chance.",
+    "{} inspects every package that arrives. One should finally be the right one.",
+    "I’d compare it side by side with what we buy now.",
+    "{} has a birthday coming up!",
 ]
 
 
@@ -95,7 +103,8 @@ def _create_event(context: SampleContext, sample: SampleEvent, today: date) -> T
         announce_at=clock.get_day_start(announcement_date) + timedelta(hours=12),
     )
     moderator_id = context.members_by_login[MODERATOR].user.id
-    editing_clock = _create_clock_at(context, clock.get_day_start(monday) - timedelta(hours=58))
+    lead_time = timedelta(hours=Random(sample.title).uniform(54, 63))
+    editing_clock = _create_clock_at(context, clock.get_day_start(monday) - lead_time)
     event = create_event(context.session, editing_clock, moderator_id, fields)
     if not sample.is_draft:
         publish_event(context.session, editing_clock, moderator_id, event.id, event.version)
@@ -109,16 +118,17 @@ def _insert_applications(
     clock = context.dependencies.clock
     opened_at = clock.get_day_start(event.week_start)
     open_duration = min(clock.get_now(), event.apply_until) - opened_at
+    message_patterns = cycle(random.sample(MESSAGE_PATTERNS, len(MESSAGE_PATTERNS)))
     applications = []
     for member in members:
         pets = [pet for pet in member.pets if pet.species in event.product.species.pet_species]
         if pets:
-            message = random.choice(MESSAGE_PATTERNS).format(pets[0].name)
+            has_message = random.random() < MESSAGE_SHARE
             application = TrialApplication(
                 event=event,
                 user=member.user,
                 pet=pets[0],
-                message=message if random.random() < MESSAGE_SHARE else None,
+                message=next(message_patterns).format(pets[0].name) if has_message else None,
                 created_at=opened_at + random.random() * open_duration,
             )
             applications.append(application)
@@ -152,11 +162,11 @@ def _announce_winners(
 ) -> None:
     """Only the test logins get a notification, and nobody gets an email."""
     clock = _create_clock_at(context, event.announce_at)
-    notified_ids = [application.id for application in login_applications]
-    record_draw(context.session, clock, event, notified_ids, winners)
+    record_draw(context.session, clock, event, application_ids=[], winners=winners)
     for winner in winners:
         winner.send_email_at = None
     for application in login_applications:
+        application.notify_result_at = event.announce_at
         send_due_notifications(context.session, clock, application, event.announce_at)
 
 

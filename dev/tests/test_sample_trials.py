@@ -3,6 +3,7 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from sqlalchemy import select
 
 from dev.api.stand_ins import ConsoleMailer, MemoryMediaStorage, OffsetClock, create_memory_database
 from dev.sample_data.context import SampleContext
@@ -15,6 +16,7 @@ from dev.sample_data.trials import load_trials
 from sniffwell.core.dependencies import Dependencies
 from sniffwell.core.settings import ApiSettings
 from sniffwell.database_setup import load_reference_data
+from sniffwell.notifications.models import Notification
 from sniffwell.products.enums import ProductSource
 from sniffwell.products.service import create_products
 from sniffwell.trials.applications import list_own_applications
@@ -60,6 +62,14 @@ def test_established_member_has_applied_won_and_lost(context: SampleContext) -> 
     page = list_own_applications(context.session, context.dependencies.clock, user.id, None)
 
     assert [item.status for item in page.items] == ["applied", "selected", "notSelected"]
+
+
+def test_results_are_notified_during_the_load(context: SampleContext) -> None:
+    user = context.members_by_login[ESTABLISHED_MEMBER].user
+
+    statement = select(Notification.type).filter_by(user_id=user.id).order_by(Notification.id)
+
+    assert list(context.session.scalars(statement)) == ["trialNotSelected", "trialSelected"]
 
 
 def test_barred_member_has_four_barred_events_left(context: SampleContext) -> None:
