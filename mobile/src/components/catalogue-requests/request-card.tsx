@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ProductRow } from '@/components/products/product-row';
 import { Card } from '@/components/ui/card';
@@ -21,6 +22,7 @@ interface RequestCardProps {
 }
 
 export function RequestCard({ request, badge, onPress, children }: RequestCardProps) {
+  const { t } = useTranslation('catalogue-requests');
   return (
     <Card testID="request-card" onPress={onPress}>
       <RequestHeading request={request}>{badge}</RequestHeading>
@@ -32,7 +34,7 @@ export function RequestCard({ request, badge, onPress, children }: RequestCardPr
         <Row gap="sm">
           <Icon icon={REQUEST_TYPE_ICONS[request.type]} size={15} color="textSecondary" />
           <Text variant="hint" color="textSecondary" fill>
-            {formatFieldNames(request.changedFieldNames)}
+            {t('list.changedFields', { fields: formatFieldNames(request.changedFieldNames) })}
           </Text>
         </Row>
       )}

@@ -2,6 +2,7 @@ import { useRecyclingState } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DeviceSummary } from '@/components/inquiries/device-summary';
 import { Badge } from '@/components/ui/badge';
@@ -10,6 +11,7 @@ import { CardHeading } from '@/components/ui/card-heading';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
+import { SPACING } from '@/constants/spacing';
 import type { ErrorReportGroup } from '@/lib/api/generated/types.gen';
 
 export function ErrorGroupCard({ group }: { group: ErrorReportGroup }) {
@@ -17,7 +19,7 @@ export function ErrorGroupCard({ group }: { group: ErrorReportGroup }) {
   const [isStackVisible, setIsStackVisible] = useRecyclingState(false, [group.message]);
   const { source, stack, deviceInfo, createdAt } = group.latestReport;
   return (
-    <Card>
+    <Card style={stack && !isStackVisible ? styles.collapsedCard : undefined}>
       <CardHeading timestamp={createdAt}>
         <Badge tone="danger" label={t('list.reportCount', { count: group.reportCount })} />
         <Badge label={t(`sources.${source}`)} />
@@ -45,3 +47,6 @@ export function ErrorGroupCard({ group }: { group: ErrorReportGroup }) {
     </Card>
   );
 }
+
+// The link's touch target supplies the rest of the bottom padding.
+const styles = StyleSheet.create({ collapsedCard: { paddingBottom: SPACING.xs } });

@@ -62,6 +62,7 @@ export function ReplyForm({ inquiry }: { inquiry: InquiryDetail }) {
         control={form.control}
         name="reply"
         label={t('label')}
+        placeholder={t('placeholder')}
         hint={t('hint')}
         characterLimit={MAX_INQUIRY_TEXT_LENGTH}
         multiline

@@ -57,6 +57,7 @@ export function BreedSearch({ species, selectedBreedId, onSelect }: BreedSearchP
         }
         emptyState={
           <EmptyState
+            isCompact
             icon={SearchX}
             title={t('breeds.emptyTitle')}
             message={t('breeds.emptyMessage')}

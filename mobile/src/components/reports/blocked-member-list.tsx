@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/avatar';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { QueryList } from '@/components/ui/query-list';
 import { Text } from '@/components/ui/text';
 import type { UserSummary } from '@/lib/api/generated/types.gen';
@@ -17,6 +18,11 @@ export function BlockedMemberList() {
     <QueryList
       query={useBlockedMembers()}
       renderItem={renderBlockedMemberRow}
+      header={
+        <Column paddingHorizontal="lg" paddingVertical="md">
+          <Notice message={t('blockedMembers.explanation')} />
+        </Column>
+      }
       emptyState={
         <EmptyState
           icon={Ban}
@@ -37,9 +43,9 @@ function BlockedMemberRow({ member }: { member: UserSummary }) {
   const unblockMember = useUnblockMember();
   const name = getDisplayName(member);
   return (
-    <Row gap="md" paddingHorizontal="lg" paddingVertical="md">
+    <Row wrap gap="md" paddingHorizontal="lg" paddingVertical="md">
       <Avatar name={name} photoUrl={member.photoUrl} size={44} />
-      <Text variant="row" fill>
+      <Text variant="row" style={{ flexGrow: 1 }}>
         {name}
       </Text>
       <Chip

@@ -6,6 +6,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { RowLabel } from '@/components/ui/row-label';
 import { TextLink } from '@/components/ui/text-link';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { MemberSummary } from '@/lib/api/generated/types.gen';
 import { requestConfirmation } from '@/lib/feedback/confirmation';
 import { useReinstateMember } from '@/lib/suspensions/use-suspensions';
@@ -19,6 +20,8 @@ interface MemberRowProps {
 export function MemberRow({ member, onSuspend }: MemberRowProps) {
   const { t } = useTranslation('moderator', { keyPrefix: 'members' });
   const { nickname, photoUrl, createdAt, suspension } = member;
+  const hasLargeText = useHasLargeText();
+  const action = <MemberAction member={member} onSuspend={onSuspend} />;
   return (
     <Column testID="member-row" gap="sm" paddingHorizontal="lg" paddingVertical="md">
       <Row gap="md">
@@ -28,8 +31,9 @@ export function MemberRow({ member, onSuspend }: MemberRowProps) {
           label={nickname}
           description={t('joined', { date: formatDate(createdAt) })}
         />
-        <MemberAction member={member} onSuspend={onSuspend} />
+        {!hasLargeText && action}
       </Row>
+      {hasLargeText && action}
       {suspension && (
         <Notice
           tone="danger"

@@ -62,7 +62,12 @@ export function MemberSearch() {
               message={t('noSuspendedMessage')}
             />
           ) : (
-            <EmptyState icon={SearchX} title={t('emptyTitle')} message={t('emptyMessage')} />
+            <EmptyState
+              isCompact
+              icon={SearchX}
+              title={t('emptyTitle')}
+              message={t('emptyMessage')}
+            />
           )
         }
       />

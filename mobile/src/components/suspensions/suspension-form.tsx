@@ -36,6 +36,7 @@ export function SuspensionForm({ member, onSuspended }: SuspensionFormProps) {
         control={form.control}
         name="reason"
         label={t('reason')}
+        placeholder={t('reasonPlaceholder')}
         hint={t('reasonHint')}
         characterLimit={MAX_REASON_LENGTH}
         multiline

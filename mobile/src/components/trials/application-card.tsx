@@ -18,7 +18,10 @@ export function ApplicationCard({ application }: { application: TrialApplication
   const { event, status } = application;
   return (
     <Card testID="application-card">
-      <TouchableRow onPress={() => navigation.navigate('Trial', { eventId: event.id })}>
+      <TouchableRow
+        onPress={() => navigation.navigate('Trial', { eventId: event.id })}
+        style={{ paddingVertical: 0 }}
+      >
         <ProductImage product={event.product} size={64} />
         <Column fill gap="xs">
           <ApplicationStatusBadge status={status} />

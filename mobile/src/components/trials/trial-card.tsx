@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/spacing';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { TrialEventSummary } from '@/lib/api/generated/types.gen';
 import { formatEventCounts } from '@/lib/trials/trial-labels';
 
@@ -24,6 +25,7 @@ interface TrialCardProps {
 }
 
 export function TrialCard({ event, onPress, badge, variant, style }: TrialCardProps) {
+  const imageSize = useHasLargeText() ? IMAGE_SIZE / 2 : IMAGE_SIZE;
   return (
     <Card testID="trial-card" variant={variant} onPress={onPress} style={[styles.card, style]}>
       <Row gap="md">
@@ -39,7 +41,7 @@ export function TrialCard({ event, onPress, badge, variant, style }: TrialCardPr
             {formatEventCounts(event)}
           </Text>
         </Column>
-        <ProductImage product={event.product} size={IMAGE_SIZE} style={styles.image} />
+        <ProductImage product={event.product} size={imageSize} style={styles.image} />
       </Row>
     </Card>
   );

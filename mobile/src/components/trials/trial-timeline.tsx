@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/spacing';
 import { createStyles } from '@/hooks/create-styles';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { TrialEventStatus, TrialEventSummary } from '@/lib/api/generated/types.gen';
 import { formatDate, formatTime } from '@/lib/text/format-date';
 
@@ -26,10 +27,12 @@ export function TrialTimeline({ event }: { event: TrialEventSummary }) {
   const { t } = useTranslation('trials');
   const styles = useStyles();
   const currentIndex = CURRENT_STEP_INDEXES[event.status];
+  const isStacked = useHasLargeText();
+  const Layout = isStacked ? Column : Row;
   return (
-    <Row align="flex-start" gap="xs">
+    <Layout align="stretch" gap={isStacked ? 'lg' : 'xs'}>
       {STEPS.map((step, index) => (
-        <Column key={step} accessible fill gap="xs">
+        <Column key={step} accessible fill={!isStacked} gap="xs">
           <Row gap="xs">
             {index > currentIndex ? (
               <View style={styles.futureMarker} />
@@ -52,7 +55,7 @@ export function TrialTimeline({ event }: { event: TrialEventSummary }) {
           </Text>
         </Column>
       ))}
-    </Row>
+    </Layout>
   );
 }
 

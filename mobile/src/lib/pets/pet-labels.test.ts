@@ -1,4 +1,6 @@
-import { formatAge } from './pet-labels';
+import { buildPet } from '@/test-support/builders';
+
+import { formatAge, formatPetSummary } from './pet-labels';
 
 jest.useFakeTimers({ now: new Date(2026, 0, 20, 12) });
 
@@ -9,4 +11,10 @@ it.each([
   ['2019-01-21', '6 years'],
 ])('formats the age for birth date %s as %j', (birthDate, expectedText) => {
   expect(formatAge(birthDate)).toBe(expectedText);
+});
+
+it('joins each number and its unit with a no-break space', () => {
+  const pet = buildPet({ breedName: 'Shiba Inu', birthDate: '2023-01-01', weightKg: 10 });
+
+  expect(formatPetSummary(pet, 'kg')).toBe('Shiba Inu · 3\u00a0years · 10\u00a0kg');
 });

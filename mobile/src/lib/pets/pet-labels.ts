@@ -13,11 +13,11 @@ export function formatAge(birthDate: string): string {
   return i18n.t('pets:age.years', { count: Math.floor(monthCount / 12) });
 }
 
-/** "Shiba Inu · 3 years · 10 kg" */
+/** "Shiba Inu · 3 years · 10 kg". A line never breaks between a number and its unit. */
 export function formatPetSummary(pet: PetDetail, unit: WeightUnit): string {
   const parts = [pet.breedName, formatAge(pet.birthDate)];
   if (pet.weightKg !== null) parts.push(`${convertFromKilograms(pet.weightKg, unit)} ${unit}`);
-  return parts.join(' · ');
+  return parts.join(' · ').replace(/(\d) /g, '$1\u00a0');
 }
 
 /** "Avoids chicken", or "Avoids chicken +2". Undefined when the pet avoids nothing. */

@@ -43,7 +43,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
         </SectionCard>
         {isSignedIn && (
-          <SectionCard>
+          <SectionCard title={t('settings.account')}>
             <MenuRow
               icon={Ban}
               label={t('menu.blockedMembers')}

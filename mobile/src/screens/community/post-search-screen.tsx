@@ -48,6 +48,7 @@ function PostSearchResults({ query }: { query: string }) {
       query={usePosts({ query })}
       emptyState={
         <NoPostsState
+          isCompact
           icon={SearchX}
           title={t('search.emptyTitle')}
           message={t('search.emptyMessage')}

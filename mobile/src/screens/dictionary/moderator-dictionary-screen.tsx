@@ -45,6 +45,7 @@ export function ModeratorDictionaryScreen({ navigation }: ScreenProps<'Moderator
           )}
           emptyState={
             <EmptyState
+              isCompact
               icon={SearchX}
               title={t('moderator.emptyTitle')}
               message={t('moderator.emptyMessage')}

@@ -28,6 +28,13 @@ describe('TrialScreen', () => {
     expect(screen.getByText('One bag per winner')).toBeOnTheScreen();
   });
 
+  it('explains a link to a deleted trial', async () => {
+    mockApiError('GET /trials/7', 404, 'NOT_FOUND');
+    await renderScreen('Trial', { params: { eventId: '7' } });
+
+    expect(await screen.findByText('This trial isn’t available')).toBeOnTheScreen();
+  });
+
   it('warns about an allergen that the pet avoids', async () => {
     const allergens = [buildProductAllergen({ allergen: 'chicken', status: 'contains' })];
     await renderTrial({ product: buildProductSummary({ allergens }) }, [

@@ -1,8 +1,10 @@
+import Gift from 'lucide-react-native/icons/gift';
 import { useTranslation } from 'react-i18next';
 
 import { TrialActionBar } from '@/components/trials/trial-action-bar';
 import { TrialDetails, TrialDetailsSkeleton } from '@/components/trials/trial-details';
 import { StackHeader } from '@/components/ui/header';
+import { NotFoundState } from '@/components/ui/not-found-state';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -14,7 +16,17 @@ export function TrialScreen({ route }: ScreenProps<'Trial'>) {
   const eventQuery = useTrialEvent(route.params.eventId);
   return (
     <Screen header={<StackHeader title={t('detail.title')} />}>
-      <QueryContent query={eventQuery} skeleton={<TrialDetailsSkeleton />}>
+      <QueryContent
+        query={eventQuery}
+        skeleton={<TrialDetailsSkeleton />}
+        notFoundState={
+          <NotFoundState
+            icon={Gift}
+            title={t('detail.notFoundTitle')}
+            message={t('detail.notFoundMessage')}
+          />
+        }
+      >
         {(event) => (
           <>
             <ScrollContent padding="none" onRefresh={eventQuery.refetch}>
