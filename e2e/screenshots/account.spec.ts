@@ -52,6 +52,20 @@ test('profile and settings', async ({ page, signIn }) => {
   await captureScreen(page, 'profile-form-camera-denied');
 });
 
+test('empty lists of a new member', async ({ page, signIn }) => {
+  await signIn();
+  for (const path of [
+    'my-trials',
+    'my-posts',
+    'product-requests',
+    'inquiries',
+    'blocked-members',
+  ]) {
+    await page.goto(`/${path}`);
+    await captureScreen(page, `${path}-empty`);
+  }
+});
+
 test('licenses', async ({ page }) => {
   await page.goto('/licenses');
   await captureScreen(page, 'licenses');

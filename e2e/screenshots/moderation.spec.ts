@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/capture';
+import { confirmAction } from '../support/dialogs';
 import { expect, test } from '../support/fixtures';
 import { MEMBER_EMAIL, MODERATOR_EMAIL } from '../support/members';
 import { getRequestCard, openQueuedRequest } from '../support/moderation';
@@ -30,6 +31,9 @@ test('moderator console', async ({ page, signIn }) => {
   await page.goto('/moderator');
   await expect(page.getByRole('tab', { name: /^Requests \d/ })).toBeVisible();
   await captureScreen(page, 'moderator-reports');
+  await page.getByRole('button', { name: 'Remove' }).first().click();
+  await captureScreen(page, 'moderator-removal');
+  await confirmAction(page, 'Cancel');
   await page.getByRole('tab', { name: 'Manage' }).click();
   await captureScreen(page, 'moderator-manage');
   await page.getByRole('tab', { name: /^Requests/ }).click();
@@ -37,6 +41,12 @@ test('moderator console', async ({ page, signIn }) => {
   await getRequestCard(page, 'Training Bites, Mini').click();
   await expect(page.getByTestId('change-brand')).toBeVisible();
   await captureScreen(page, 'moderator-request-new-product');
+});
+
+test('moderator console for a member', async ({ page, signIn }) => {
+  await signIn(MEMBER_EMAIL);
+  await page.goto('/moderator');
+  await captureScreen(page, 'moderator-forbidden');
 });
 
 test('request decision', async ({ page, signIn }) => {
@@ -65,7 +75,8 @@ test('product editor', async ({ page, signIn }) => {
 test('members', async ({ page, signIn }) => {
   await signIn(MODERATOR_EMAIL);
   await page.goto('/moderator/members');
-  await expect(page.getByRole('searchbox')).toBeVisible();
+  await page.getByRole('searchbox').fill('co');
+  await expect(page.getByTestId('member-row').first()).toContainText('couponking');
   await captureScreen(page, 'moderator-members');
   await page.getByRole('button', { name: 'Suspend' }).first().click();
   await expect(page.getByRole('button', { name: 'Suspend member' })).toBeInViewport({ ratio: 1 });

@@ -1,3 +1,5 @@
+import type { InquiryDetail } from '@/lib/api/generated/types.gen';
+
 import { captureLoadedPage, captureScreen } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -25,12 +27,26 @@ test('inquiry queue and error reports', async ({ page, signIn }) => {
   await captureScreen(page, 'error-reports');
 });
 
+test('inquiry that is answered during typing', async ({ page, signIn, createMember }) => {
+  const member = await createMember();
+  const { id } = await member.post<InquiryDetail>('/inquiries', {
+    category: 'question',
+    body: 'Do points expire?',
+    deviceInfo: { model: 'Pixel 9', os: 'Android 16', appVersion: '1.0.0' },
+  });
+  const moderator = await signIn(MODERATOR_EMAIL);
+  await page.goto(`/moderator/inquiries/${id}`);
+  await page.getByLabel('Your reply').fill('No, they stay until you donate them.');
+  await moderator.post(`/moderator/inquiries/${id}/reply`, { reply: 'They never do.' });
+  await expect(page.getByText('This inquiry just got a reply')).toBeVisible();
+  await captureScreen(page, 'inquiry-reply-conflict');
+});
+
 test('support address and privacy policy for a guest', async ({ page }) => {
   await page.goto('/inquiries');
   await expect(page.getByText('support@example.com')).toBeVisible();
   await captureScreen(page, 'inquiries-guest');
   await page.getByRole('button', { name: 'Sign in' }).click();
-  await captureScreen(page, 'sign-in-consent');
   await page.getByRole('button', { name: 'Privacy policy' }).click();
   await captureScreen(page, 'privacy-policy');
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/capture';
+import { confirmAction } from '../support/dialogs';
 import { expect, test } from '../support/fixtures';
 import { MEMBER_EMAIL, MODERATOR_EMAIL } from '../support/members';
 
@@ -22,6 +23,7 @@ test('trial screens of a member', async ({ page, signIn }) => {
     trial: `/trials/${EVENT_IDS.open}`,
     'trial-applied': `/trials/${EVENT_IDS.applied}`,
     'trial-application-form': `/trials/${EVENT_IDS.openWithAllergen}/apply`,
+    'trial-missing': '/trials/999999',
   });
 });
 
@@ -54,4 +56,11 @@ test('trial screens of a moderator', async ({ page, signIn }) => {
   await page.getByRole('button', { name: 'Extend' }).first().click();
   await expect(page.getByText('14 more days')).toBeInViewport();
   await captureScreen(page, 'moderator-trial-extension');
+  await page.getByRole('button', { name: '3 more days' }).click();
+  await confirmAction(page, 'Extend');
+  await expect(page.getByText('Due date extended.')).toBeVisible();
+  await page.goto('/moderator/audit-log');
+  await page.getByText('Gave a trial winner more time').first().click();
+  await expect(page.getByTestId('change-reviewDueAt')).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'audit-log-extension');
 });
