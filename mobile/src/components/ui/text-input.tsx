@@ -34,6 +34,7 @@ export function TextInput({ ref, style, ...inputProps }: TextInputProps) {
       keyboardAppearance={colorScheme}
       placeholderTextColor={colors.textTertiary}
       cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
       {...inputProps}
       style={[styles.input, style]}
     />
