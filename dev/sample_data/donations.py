@@ -12,11 +12,12 @@ from dev.sample_data.logins import ESTABLISHED_MEMBER, MODERATOR
 from dev.sample_data.scene_pictures import SceneBackground, render_scene_picture
 from sniffwell.donations.editing import create_campaign
 from sniffwell.donations.models import Campaign
-from sniffwell.donations.schemas import DONATION_STEP, CampaignFields, DonationFields
+from sniffwell.donations.schemas import CampaignFields, DonationFields
 from sniffwell.donations.service import create_donation
 
-DONOR_COUNT_RANGE = (18, 32)
-DONATION_AMOUNTS = (100, 100, 100, 200, 200, 300, 500)
+DONOR_COUNT_RANGE = (12, 16)
+DONATION_AMOUNTS = (100, 100, 100, 200)
+GOAL_STEP = 500
 
 
 class SamplePicture(BaseModel):
@@ -53,9 +54,10 @@ def _choose_donations(
     context: SampleContext, random: Random, sample: SampleCampaign
 ) -> dict[int, int]:
     amounts_by_user_id = {}
-    for member in random.sample(context.members, random.randint(*DONOR_COUNT_RANGE)):
+    donor_count = random.randint(*DONOR_COUNT_RANGE)
+    for member in random.sample(context.members, len(context.members)):
         amount = random.choice(DONATION_AMOUNTS)
-        if amount <= member.user.point_balance:
+        if amount <= member.user.point_balance and len(amounts_by_user_id) < donor_count:
             amounts_by_user_id[member.user.id] = amount
     if sample.established_member_amount:
         established_user = context.members_by_login[ESTABLISHED_MEMBER].user
@@ -69,13 +71,13 @@ def _create_sample_campaign(
     moderator = context.members_by_login[MODERATOR].user
     clock = context.dependencies.clock
     picture = render_scene_picture(**sample.picture.model_dump())
-    goal_step_count = round(raised_points / sample.funded_fraction / DONATION_STEP)
+    goal_step_count = round(raised_points / sample.funded_fraction / GOAL_STEP)
     fields = CampaignFields(
         title=sample.title,
         shelter_name=sample.shelter_name,
         shelter_description=sample.shelter_description,
         photo_url=context.upload_picture(picture, moderator.id),
-        goal_points=max(goal_step_count, 1) * DONATION_STEP,
+        goal_points=max(goal_step_count, 1) * GOAL_STEP,
         ends_at=clock.get_day_start(clock.get_today()) + timedelta(sample.ends_in_days, hours=18),
     )
     start_clock = context.create_past_clock(timedelta(days=-sample.starts_in_days))

@@ -16,7 +16,7 @@ from dev.sample_data.drawing.shapes import (
     fill_shape,
 )
 
-SceneBackground = Literal["park", "room", "beach"]
+SceneBackground = Literal["park", "room", "beach", "snow"]
 
 SCENE_SIZE = (800, 800)
 SUBJECT_POSITION = (400, 630)
@@ -64,10 +64,22 @@ def _render_beach() -> Image.Image:
     return image
 
 
+def _render_snow() -> Image.Image:
+    image = _create_vertical_gradient("#9dbfe0", WHITE)
+    for position, size in (((140, 190), 70), ((400, 170), 50), ((640, 200), 80)):
+        draw_emoji(image, "❄️", position, size)
+    fill_shape(image, create_ellipse((240, 430, 1100, 800)), "#e3edf7")
+    draw_emoji(image, "🌲", (700, 380), 170)
+    fill_shape(image, create_ellipse((-400, 465, 1000, 1100)), "#f1f6fb")
+    draw_emoji(image, "⛄", (115, 410), 180)
+    return image
+
+
 BACKGROUND_RENDERERS: dict[SceneBackground, Callable[[], Image.Image]] = {
     "park": _render_park,
     "room": _render_room,
     "beach": _render_beach,
+    "snow": _render_snow,
 }
 
 
