@@ -7,7 +7,7 @@ import { Column } from '@/components/ui/layout';
 import { MenuRow } from '@/components/ui/menu-row';
 import { QueryContent } from '@/components/ui/query-content';
 import { SectionCard } from '@/components/ui/section-card';
-import { SkeletonRow } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonRow } from '@/components/ui/skeleton';
 import { useAccount } from '@/lib/account/use-account';
 
 import { ProfileStats } from './profile-stats';
@@ -16,9 +16,15 @@ export function ProfileCard() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const accountQuery = useAccount();
+  const skeleton = (
+    <Column gap="sm" paddingVertical="sm">
+      <SkeletonRow paddingHorizontal="none" />
+      <Skeleton height={40} />
+    </Column>
+  );
   return (
     <SectionCard>
-      <QueryContent query={accountQuery} skeleton={<SkeletonRow />} isCompact>
+      <QueryContent query={accountQuery} skeleton={skeleton} isCompact>
         {({ nickname, photoUrl, suspended }) => (
           <>
             <MenuRow

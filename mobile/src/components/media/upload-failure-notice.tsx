@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { TextLink } from '@/components/ui/text-link';
 import { startUpload } from '@/lib/media/upload-photos';
 import { useUploadStore } from '@/lib/media/upload-store';
 
@@ -19,14 +17,10 @@ export function UploadFailureNotice({ photos }: { photos: string[] }) {
       tone="danger"
       title={t('uploadFailed', { count: failures.length })}
       message={failures[0]?.message}
-    >
-      <Row>
-        <TextLink
-          label={t('retryUpload')}
-          color="danger"
-          onPress={() => failures.forEach(({ photo }) => startUpload(photo))}
-        />
-      </Row>
-    </Notice>
+      link={{
+        label: t('retryUpload'),
+        onPress: () => failures.forEach(({ photo }) => startUpload(photo)),
+      }}
+    />
   );
 }

@@ -5,9 +5,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
-import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { TextLink } from '@/components/ui/text-link';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getDependencies, type PhotoSource } from '@/lib/dependencies';
 import { showErrorToast } from '@/lib/feedback/toast';
@@ -68,11 +66,11 @@ export function usePhotoPicker({ maxCount, onPicked, extraActions = [] }: PhotoP
   const pickerElement = (
     <>
       {deniedSource && (
-        <Notice tone="caution" message={t(`denied.${deniedSource}`)}>
-          <Row>
-            <TextLink label={t('openSettings')} onPress={openSystemSettings} />
-          </Row>
-        </Notice>
+        <Notice
+          tone="caution"
+          message={t(`denied.${deniedSource}`)}
+          link={{ label: t('openSettings'), onPress: openSystemSettings }}
+        />
       )}
       <ActionSheet
         title={t('sheetTitle')}

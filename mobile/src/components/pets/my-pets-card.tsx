@@ -28,7 +28,7 @@ export function MyPetsCard() {
       title={t('myPets')}
       action={<TextLink icon={Plus} label={t('common:actions.add')} onPress={addPet} />}
     >
-      <QueryContent query={petsQuery} skeleton={<SkeletonRow />} isCompact>
+      <QueryContent query={petsQuery} skeleton={<SkeletonRow paddingHorizontal="none" />} isCompact>
         {(pets) =>
           pets.length === 0 ? (
             <MenuRow

@@ -2,7 +2,6 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/ui/field';
-import { Column } from '@/components/ui/layout';
 import { StarRatingInput } from '@/components/ui/star-rating';
 import { Text } from '@/components/ui/text';
 import type { ReviewFormInput, ReviewFormValues } from '@/lib/reviews/review-form-schema';
@@ -15,19 +14,17 @@ export function RatingField({ control }: RatingFieldProps) {
   const { t } = useTranslation('reviews');
   const labelsByRating = t('form.ratingLabels', { returnObjects: true });
   return (
-    <Column align="center">
-      <Field control={control} name="rating">
-        {({ value, onChange, isInvalid }) => (
-          <>
-            <StarRatingInput value={value} onChange={onChange} />
-            {!isInvalid && (
-              <Text variant="label" color={value > 0 ? 'primary' : 'textTertiary'} align="center">
-                {labelsByRating[value]}
-              </Text>
-            )}
-          </>
-        )}
-      </Field>
-    </Column>
+    <Field control={control} name="rating" errorAlign="center">
+      {({ value, onChange, isInvalid }) => (
+        <>
+          <StarRatingInput value={value} onChange={onChange} />
+          {!isInvalid && (
+            <Text variant="label" color={value > 0 ? 'primary' : 'textTertiary'} align="center">
+              {labelsByRating[value]}
+            </Text>
+          )}
+        </>
+      )}
+    </Field>
   );
 }

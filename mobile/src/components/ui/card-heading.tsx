@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { SPACING } from '@/constants/spacing';
 import { formatRelativeTime } from '@/lib/text/format-date';
 
 import { Row } from './layout';
@@ -8,11 +9,11 @@ import { Text } from './text';
 /** The first row of a card: its badges, and how long ago `timestamp` was. */
 export function CardHeading({ timestamp, children }: { timestamp: string; children: ReactNode }) {
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="flex-start">
       <Row fill wrap gap="xs">
         {children}
       </Row>
-      <Text variant="caption" color="textTertiary">
+      <Text variant="caption" color="textTertiary" style={{ paddingTop: SPACING.xs }}>
         {formatRelativeTime(timestamp)}
       </Text>
     </Row>

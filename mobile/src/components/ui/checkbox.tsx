@@ -12,10 +12,9 @@ export interface ToggleProps {
   description?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function Checkbox({ label, description, value, onChange, isDisabled }: ToggleProps) {
+export function Checkbox({ label, description, value, onChange }: ToggleProps) {
   const styles = useStyles();
   return (
     <TouchableRow
@@ -23,7 +22,6 @@ export function Checkbox({ label, description, value, onChange, isDisabled }: To
       aria-checked={value}
       aria-label={label}
       accessibilityHint={description}
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
     >
       <View style={[styles.box, value && styles.checkedBox]}>

@@ -32,7 +32,7 @@ export function EmptyState({ icon, title, message, action, tone, isCompact }: Em
           {message}
         </Text>
       </Column>
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
   if (isCompact) return content;
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xl },
   regular: { flexGrow: 1, gap: SPACING.lg, paddingVertical: SPACING.xxl },
   compact: { gap: SPACING.md, paddingVertical: SPACING.lg },
+  action: { minWidth: 160, maxWidth: '100%' },
   text: { maxWidth: 300 },
 });

@@ -49,6 +49,8 @@ interface FieldProps<
 > extends BaseFieldProps<Values, Name, Output> {
   /** Small text at the right of the label, such as a counter. */
   note?: string;
+  /** Centers the error below a centered control. */
+  errorAlign?: 'center';
   /** The input that takes the focus when this is the first invalid field. */
   inputRef?: RefObject<Focusable | null>;
   children: (state: FieldState<FieldPathValue<Values, Name>>) => ReactNode;
@@ -61,6 +63,7 @@ export function Field<Values extends FieldValues, Name extends FieldPath<Values>
   label,
   hint,
   note,
+  errorAlign,
   inputRef,
   children,
 }: FieldProps<Values, Name, Output>) {
@@ -82,10 +85,8 @@ export function Field<Values extends FieldValues, Name extends FieldPath<Values>
   return (
     <View ref={viewRef} collapsable={false} style={{ gap: SPACING.xs + SPACING.xxs }}>
       {label ? (
-        <Row gap="sm">
-          <Text variant="label" fill>
-            {label}
-          </Text>
+        <Row wrap justify="space-between" style={{ columnGap: SPACING.sm }}>
+          <Text variant="label">{label}</Text>
           {note ? (
             <Text variant="caption" color="textTertiary">
               {note}
@@ -95,7 +96,7 @@ export function Field<Values extends FieldValues, Name extends FieldPath<Values>
       ) : null}
       {children({ value, onChange, onBlur, isInvalid: fieldState.invalid })}
       {errorMessage ? (
-        <Text role="alert" aria-live="polite" variant="hint" color="danger">
+        <Text role="alert" aria-live="polite" variant="hint" color="danger" align={errorAlign}>
           {errorMessage}
         </Text>
       ) : null}

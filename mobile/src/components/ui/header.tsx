@@ -50,10 +50,9 @@ export function StackHeader({ title, leading = 'back', actions }: StackHeaderPro
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const navigation = useNavigation();
-  const sideStyle = actions ? styles.wideSide : styles.side;
   return (
     <Row style={styles.header}>
-      <Row style={sideStyle}>
+      <Row style={styles.side}>
         <IconButton
           icon={leading === 'back' ? ChevronLeft : X}
           label={t(leading)}
@@ -71,7 +70,7 @@ export function StackHeader({ title, leading = 'back', actions }: StackHeaderPro
           {title}
         </Text>
       ) : null}
-      <Row justify="flex-end" style={sideStyle}>
+      <Row justify="flex-end" style={actions ? styles.wideSide : styles.side}>
         {actions}
       </Row>
     </Row>
@@ -86,7 +85,7 @@ const useStyles = createStyles((colors) => ({
     borderBottomColor: colors.divider,
   },
   tabTitle: { flex: 1, paddingLeft: GUTTER - SPACING.xs },
-  // Equal sides keep the title centered. A wide side has room for two icon buttons.
+  // The sides grow equally, which centers a title that fits. A wide side holds two icon buttons.
   side: { flex: 1, minWidth: MIN_HEIGHT.touchTarget },
   wideSide: { flex: 1, minWidth: 2 * MIN_HEIGHT.touchTarget },
   stackTitle: { flexShrink: 1 },

@@ -19,7 +19,6 @@ export interface MenuRowProps {
   trailing?: ReactNode;
   hasChevron?: boolean;
   isDestructive?: boolean;
-  isDisabled?: boolean;
 }
 
 export function MenuRow({
@@ -31,10 +30,9 @@ export function MenuRow({
   trailing,
   hasChevron = true,
   isDestructive,
-  isDisabled,
 }: MenuRowProps) {
   return (
-    <TouchableRow isDisabled={isDisabled} onPress={() => onPress()}>
+    <TouchableRow onPress={() => onPress()}>
       {leading}
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
       <RowLabel

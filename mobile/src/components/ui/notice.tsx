@@ -5,12 +5,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { type Tone, TONES } from '@/constants/colors';
-import { RADIUS } from '@/constants/spacing';
+import { RADIUS, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { TextLink } from './text-link';
 
 const TONE_ICONS: Partial<Record<Tone, LucideIcon>> = {
   success: CircleCheck,
@@ -23,11 +24,12 @@ interface NoticeProps {
   icon?: LucideIcon;
   title?: string;
   message?: string;
-  /** Shown below the message, such as a `TextLink`. */
+  link?: { label: string; onPress: () => void };
+  /** Shown below the message. */
   children?: ReactNode;
 }
 
-export function Notice({ tone = 'primary', icon, title, message, children }: NoticeProps) {
+export function Notice({ tone = 'primary', icon, title, message, link, children }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
@@ -51,6 +53,12 @@ export function Notice({ tone = 'primary', icon, title, message, children }: Not
           </Text>
         ) : null}
         {children}
+        {link && (
+          // The touch target extends into the padding.
+          <Row style={{ marginTop: -SPACING.sm, marginBottom: -SPACING.md }}>
+            <TextLink {...link} color={foreground} />
+          </Row>
+        )}
       </Column>
     </Row>
   );

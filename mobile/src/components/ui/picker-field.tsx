@@ -83,7 +83,9 @@ function PlatformPicker<Value>({
       onValueChange={selectOption}
       dropdownIconColor={colors.textSecondary}
       itemStyle={styles.wheelItem}
-      style={isWheel ? undefined : [styles.item, styles.dropdown]}
+      style={
+        isWheel ? undefined : [styles.item, styles.dropdown, !selectedOption && styles.placeholder]
+      }
     >
       <Picker.Item
         label={placeholder}
@@ -126,5 +128,6 @@ const useStyles = createStyles((colors) => ({
     color: colors.textPrimary,
     backgroundColor: colors.background,
   },
+  placeholder: { color: colors.textTertiary },
   wheelItem: { color: colors.textPrimary },
 }));

@@ -12,7 +12,7 @@ import { FLOATING_BUTTON_CLEARANCE } from './floating-button';
 import { NextPageFooter } from './next-page-footer';
 import { SkeletonGroup, SkeletonRow } from './skeleton';
 
-const SKELETON_ROW_COUNT = 6;
+const SKELETON_ROW_COUNT = 10;
 // FlashList anchors the first visible row by default, which hides rows inserted above it.
 const NO_SCROLL_ANCHORING = { disabled: true };
 

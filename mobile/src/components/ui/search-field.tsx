@@ -40,7 +40,7 @@ export function SearchField(props: SearchFieldProps) {
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
-        style={styles.input}
+        style={[styles.input, value === '' && styles.emptyInput]}
       />
       {value !== '' && (
         <IconButton
@@ -61,5 +61,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.backgroundInset,
   },
+  // Without the clear button, a long placeholder would reach the field's edge.
+  emptyInput: { marginRight: SPACING.md },
   input: { flex: 1, minHeight: MIN_HEIGHT.touchTarget },
 }));

@@ -28,9 +28,9 @@ export function Skeleton({ width = '100%', height = 14, radius = RADIUS.control 
 }
 
 /** The placeholder for a row with a circle and two lines of text. */
-export function SkeletonRow() {
+export function SkeletonRow({ paddingHorizontal = 'lg' }: { paddingHorizontal?: SpacingName }) {
   return (
-    <Row gap="md" paddingHorizontal="lg" paddingVertical="md">
+    <Row gap="md" paddingHorizontal={paddingHorizontal} paddingVertical="md">
       <Skeleton width={44} height={44} radius={RADIUS.full} />
       <Column fill gap="sm">
         <Skeleton width="50%" />

@@ -7,7 +7,7 @@ import type { ToggleProps } from './checkbox';
 import { Row } from './layout';
 import { RowLabel } from './row-label';
 
-export function SwitchRow({ label, description, value, onChange, isDisabled }: ToggleProps) {
+export function SwitchRow({ label, description, value, onChange }: ToggleProps) {
   const { colors } = useTheme();
   return (
     <Row gap="md" paddingVertical="sm" style={{ minHeight: MIN_HEIGHT.control }}>
@@ -16,7 +16,6 @@ export function SwitchRow({ label, description, value, onChange, isDisabled }: T
         aria-label={label}
         value={value}
         onValueChange={onChange}
-        disabled={isDisabled}
         hitSlop={SPACING.md}
         thumbColor={colors.textOnDark}
         trackColor={{ false: colors.inputBorder, true: colors.primary }}

@@ -14,5 +14,5 @@ it.each([
 });
 
 it('formats a date with its time', () => {
-  expect(formatDateTime('2026-01-06T15:05:00')).toBe('Jan 6, 3:05 PM');
+  expect(formatDateTime('2026-01-06T15:05:00')).toBe('Jan 6, 3:05\u00a0PM');
 });

@@ -18,9 +18,9 @@ export function formatTime(isoText: string): string {
   return format(parseISO(isoText), 'h:mm a');
 }
 
-/** "Jan 6, 3:05 PM", in the phone's time zone. */
+/** "Jan 6, 3:05 PM", in the phone's time zone. A line never breaks before "PM". */
 export function formatDateTime(isoText: string): string {
-  return `${formatDate(isoText)}, ${formatTime(isoText)}`;
+  return `${formatDate(isoText)}, ${formatTime(isoText).replace(' ', '\u00a0')}`;
 }
 
 /** "Just now", "5m ago", "3h ago", "2d ago", and the date from one week on. */
