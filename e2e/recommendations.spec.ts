@@ -14,7 +14,7 @@ test('acceptance check 1: a new member’s three-year-old dog gets the adult ran
   await page.getByRole('tab', { name: 'Age group' }).click();
 
   await expect(page.getByRole('heading', { name: 'What adult dogs like' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /from \d+ adult dogs/ }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /\d+ adult dogs gave it/ }).first()).toBeVisible();
 });
 
 test('choosing another pet shows the ranking of its breed', async ({ page, signIn }) => {

@@ -29,6 +29,7 @@ test('catalogue', async ({ page, signIn }) => {
   await captureScreen(page, 'catalogue-empty');
 
   await page.getByRole('button', { name: 'Clear search' }).click();
+  await expect(page.getByTestId('product-card').first()).toBeVisible();
   await page.getByRole('button', { name: 'Filters' }).click();
   await page.getByRole('checkbox', { name: 'Hide what Mochi avoids' }).click();
   await captureScreen(page, 'catalogue-filter-sheet');
@@ -87,10 +88,19 @@ test('offline catalogue', async ({ page }) => {
   await captureScreen(page, 'catalogue-offline');
 });
 
-test('failed requests', async ({ page }) => {
-  await page.goto('/products/999999');
-  await captureScreen(page, 'product-missing');
+test('products whose photos are unavailable', async ({ page, signIn }) => {
+  const member = await signIn();
+  const { snack, withoutMoisture, duckStew, salmonKibble } = PRODUCT_IDS;
+  for (const productId of [snack, withoutMoisture, duckStew, salmonKibble]) {
+    await member.put(`/saved-products/${productId}`);
+  }
+  await page.route(`${API_URL}/media/**`, (route) => route.fulfill({ status: 404 }));
+  await page.goto('/saved-products');
+  await expect(page.getByTestId('food-pack-wet')).toBeVisible();
+  await captureScreen(page, 'saved-products-no-photos');
+});
 
+test('failed catalogue request', async ({ page }) => {
   await page.route(`${API_URL}/products?*`, (route) => route.fulfill({ status: 500 }));
   await page.goto('/products');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
@@ -114,7 +124,7 @@ test('compare', async ({ page, signIn }) => {
   await addComparedProduct(page, 'Tumble', 'Duck & Pumpkin Stew');
   await captureScreen(page, 'compare');
 
-  await addComparedProduct(page, 'Fernhill', 'Lamb & Brown Rice Small Bites');
+  await addComparedProduct(page, 'Emberfen', 'Trail Blend Bison & Lentil');
   await captureScreen(page, 'compare-three');
 
   await scrollToText(page, 'For Mochi');

@@ -33,6 +33,8 @@ test('review form', async ({ page, signIn }) => {
   await fillReviewForm(page);
   await addPhoto(page);
   await expect(page.getByText('1/5')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await page.getByText('Northpaw', { exact: true }).last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'review-form');
 });
 

@@ -54,8 +54,8 @@ export function FilterBar({ filters, onFiltersChange, totalCount }: FilterBarPro
           onChange={(category) => onFiltersChange({ ...filters, category })}
         />
       </ChipRow>
-      <Row gap="sm" paddingHorizontal="lg">
-        <Text aria-live="polite" variant="hint" color="textTertiary" fill>
+      <Row wrap justify="space-between" paddingHorizontal="lg">
+        <Text aria-live="polite" variant="hint" color="textTertiary">
           {totalCount !== undefined &&
             t('catalogue.productCount', { count: totalCount, total: formatNumber(totalCount) })}
         </Text>

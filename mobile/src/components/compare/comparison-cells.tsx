@@ -9,12 +9,17 @@ import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import type { Allergen, PetDetail, ProductDetail } from '@/lib/api/generated/types.gen';
+import type {
+  Allergen,
+  NutrientRow,
+  PetDetail,
+  ProductDetail,
+} from '@/lib/api/generated/types.gen';
 import { useSelectedPet } from '@/lib/pets/use-selected-pet';
 import {
   findClosestProfile,
   getNutrientStatus,
-  type NutrientStatus,
+  getRelevantLimit,
 } from '@/lib/products/aafco-profiles';
 import {
   type ComparedNutrient,
@@ -43,17 +48,27 @@ export function NutrientCell({
   return (
     <Row gap="xs" wrap>
       <Text variant="label">{valueText}</Text>
-      {row && basis === 'dryMatter' && <VerdictMark status={getNutrientStatus(row)} />}
+      {row && basis === 'dryMatter' && <VerdictMark row={row} />}
     </Row>
   );
 }
 
-/** A check for the usual result, and a badge with its word for one that needs attention. */
-function VerdictMark({ status }: { status: NutrientStatus }) {
+/** A check for the usual result, and a badge and the limit for one that needs attention. */
+function VerdictMark({ row }: { row: NutrientRow }) {
   const { t } = useTranslation('products');
+  const status = getNutrientStatus(row);
   const { tone, icon } = NUTRIENT_STATUS_STYLES[status];
   const label = t(`verdicts.${status}`);
-  if (status !== 'meets') return <Badge tone={tone} icon={icon} label={label} />;
+  if (status !== 'meets') {
+    return (
+      <>
+        <Badge tone={tone} icon={icon} label={label} />
+        <Text variant="caption" color="textTertiary">
+          {getRelevantLimit(row).label}
+        </Text>
+      </>
+    );
+  }
   return (
     <View accessible role="img" aria-label={label}>
       <Icon icon={CircleCheck} size={15} color="successFill" />
@@ -108,9 +123,13 @@ export function AllergenCell({ product, allergen }: CellProps & { allergen: Alle
 export function RawMaterialsCell({ product }: CellProps) {
   if (product.rawMaterials.length === 0) return <MissingValue />;
   return (
-    <Text variant="hint" numberOfLines={6}>
-      {product.rawMaterials.slice(0, LEADING_RAW_MATERIAL_COUNT).join(', ')}
-    </Text>
+    <Column gap="xs">
+      {product.rawMaterials.slice(0, LEADING_RAW_MATERIAL_COUNT).map((rawMaterial, index) => (
+        <Text key={index} variant="hint" numberOfLines={3}>
+          {rawMaterial}
+        </Text>
+      ))}
+    </Column>
   );
 }
 

@@ -16,6 +16,7 @@ import { removeFromComparison } from '@/lib/products/compare-store';
 import { useOpenProduct } from '@/lib/products/use-open-product';
 
 import { ComparisonRow } from './comparison-row';
+import { useComparisonLayout } from './use-comparison-layout';
 
 const IMAGE_HEIGHT = 112;
 
@@ -62,6 +63,9 @@ export function ComparisonPhotos({ products, onAddProduct }: ComparisonPhotosPro
 /** The column titles, which stay on screen while the table scrolls. */
 export function ComparisonTitles({ products }: { products: ProductDetail[] }) {
   const styles = useStyles();
+  // Stacked cells name their product.
+  if (useComparisonLayout(products.length) === 'stacked')
+    return <View style={{ height: SPACING.lg }} />;
   return (
     <View style={styles.titles}>
       <ComparisonRow

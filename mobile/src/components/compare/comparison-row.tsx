@@ -6,8 +6,7 @@ import { Text } from '@/components/ui/text';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import type { ProductDetail } from '@/lib/api/generated/types.gen';
 
-const LABEL_WIDTH = 92;
-const MIN_CELL_WIDTH = 110;
+import { LABEL_WIDTH, useComparisonLayout } from './use-comparison-layout';
 
 interface ComparisonRowProps {
   label?: string;
@@ -17,11 +16,28 @@ interface ComparisonRowProps {
   emptyCell?: ReactNode;
 }
 
-/** One cell per product. The label moves above the cells when they would be too narrow. */
+/** One cell per product. A row without a label, such as the photos, never stacks. */
 export function ComparisonRow({ label, products, renderCell, emptyCell }: ComparisonRowProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const requiredWidth = (LABEL_WIDTH + Math.max(products.length, 2) * MIN_CELL_WIDTH) * fontScale;
-  const isLabelInline = requiredWidth <= width - 2 * GUTTER;
+  const { fontScale } = useWindowDimensions();
+  const layout = useComparisonLayout(products.length);
+  const isLabelInline = layout === 'labelInline';
+
+  if (layout === 'stacked' && label !== undefined) {
+    return (
+      <Column role="group" aria-label={label} gap="md" padding="lg">
+        <Text variant="row">{label}</Text>
+        {products.map((product) => (
+          <Column key={product.id}>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {product.name}
+            </Text>
+            {renderCell(product)}
+          </Column>
+        ))}
+      </Column>
+    );
+  }
+
   return (
     <View role="group" aria-label={label} style={[styles.row, isLabelInline && styles.inlineRow]}>
       {(isLabelInline || label !== undefined) && (

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { WriteButton } from '@/components/auth/write-button';
 import { useEditConflict } from '@/components/moderator/use-edit-conflict';
 import { Form } from '@/components/ui/form';
+import { Notice } from '@/components/ui/notice';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { CampaignSummary } from '@/lib/api/generated/types.gen';
 import {
@@ -68,6 +69,7 @@ export function CampaignForm({ latestCampaign }: { latestCampaign?: CampaignSumm
       {...(isEnding ? { isSubmitDisabled: true } : conflictProps)}
     >
       <CampaignFormFields control={form.control} />
+      {!campaign && <Notice message={t('form.publishNotice')} />}
       {campaign?.status === 'active' && (
         <WriteButton
           variant="secondary"

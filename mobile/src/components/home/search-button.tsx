@@ -17,7 +17,7 @@ export function SearchButton() {
     <TouchableRow onPress={() => navigation.navigate('Search')} style={styles.button}>
       <Icon icon={Search} size={18} color="textSecondary" />
       <Text color="textSecondary" numberOfLines={1} fill>
-        {t('search.placeholder')}
+        {t('search.open')}
       </Text>
     </TouchableRow>
   );

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { createStyles } from '@/hooks/create-styles';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { Nutrient, NutrientRow, ProductDetail } from '@/lib/api/generated/types.gen';
-import { getNutrientStatus } from '@/lib/products/aafco-profiles';
+import { getNutrientStatus, getRelevantLimit } from '@/lib/products/aafco-profiles';
 import { formatDryMatterPercent } from '@/lib/products/product-labels';
 
 /** The dry-matter percentage at the right end of a bar, unless the value needs a longer scale. */
@@ -33,8 +33,7 @@ export function NutrientBar({ product, row }: { product: ProductDetail; row: Nut
   const labelPercent = product.analysis[row.nutrient];
   const percent = row.dryMatterPercent ?? 0;
   const scalePercent = Math.max(SCALE_PERCENTS[row.nutrient] ?? 100, percent * SCALE_HEADROOM);
-  const limitType = row.exceedsMaximum ? 'maximum' : 'minimum';
-  const limitPercent = (row.exceedsMaximum ? row.maximumPercent : row.minimumPercent) ?? 0;
+  const limit = getRelevantLimit(row);
 
   return (
     <Column testID={`nutrient-${row.nutrient}`} gap="sm">
@@ -44,7 +43,7 @@ export function NutrientBar({ product, row }: { product: ProductDetail; row: Nut
           <Badge tone={tone} icon={icon} label={t(`verdicts.${status}`)} />
         </Row>
         {row.dryMatterPercent !== null && (
-          <Text variant="section">
+          <Text variant="section" style={styles.value}>
             {t('nutrition.dryMatterValue', {
               value: formatDryMatterPercent(percent, row.nutrient),
             })}
@@ -53,11 +52,11 @@ export function NutrientBar({ product, row }: { product: ProductDetail; row: Nut
       </Row>
       <View aria-hidden>
         <ProgressBar label={name} progress={percent / scalePercent} color={barColor} />
-        <View style={[styles.limitMarker, { left: `${(limitPercent / scalePercent) * 100}%` }]} />
+        <View style={[styles.limitMarker, { left: `${(limit.percent / scalePercent) * 100}%` }]} />
       </View>
       <Row gap="sm" justify="space-between" wrap>
         <Text variant="caption" color="textTertiary">
-          {t(`nutrition.${limitType}`, { percent: limitPercent })}
+          {limit.label}
         </Text>
         {labelPercent === null ? (
           <RequestLink type="ingredient" productId={product.id} />
@@ -78,6 +77,7 @@ export function NutrientBar({ product, row }: { product: ProductDetail; row: Nut
 
 const useStyles = createStyles((colors) => ({
   verdict: { flexShrink: 1 },
+  value: { flexShrink: 0 },
   limitMarker: {
     position: 'absolute',
     top: -3,

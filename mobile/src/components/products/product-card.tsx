@@ -8,8 +8,9 @@ import { Column, Row } from '@/components/ui/layout';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { BORDER_WIDTH, RADIUS } from '@/constants/spacing';
+import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/spacing';
 import { createStyles } from '@/hooks/create-styles';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
 import { useSelectedPet } from '@/lib/pets/use-selected-pet';
 import { findAllergenWarnings, isMadeForSpecies, isUncheckedForPet } from '@/lib/products/pet-fit';
@@ -51,7 +52,9 @@ export const ProductCard = memo(function ProductCard({
   const pet =
     selectedPet && isMadeForSpecies(product, selectedPet.species) ? selectedPet : undefined;
   const warnings = findAllergenWarnings(product, pet);
-  const hasPhoto = product.imageUrls.length > 0;
+  // Large text makes the card so tall that a photo of its height would be cropped to a strip.
+  const hasLargeText = useHasLargeText();
+  const hasWidePhoto = product.imageUrls.length > 0 && !hasLargeText;
   // A raw material that only repeats its badge, such as "Chicken", is not quoted.
   const quotedRawMaterials = new Set(
     warnings.flatMap(({ allergen, rawMaterial }) =>
@@ -69,8 +72,8 @@ export const ProductCard = memo(function ProductCard({
     >
       <ProductImage
         product={product}
-        size={hasPhoto ? IMAGE_SIZE : ILLUSTRATION_SIZE}
-        style={[styles.image, hasPhoto && styles.photo]}
+        size={hasWidePhoto ? IMAGE_SIZE : ILLUSTRATION_SIZE}
+        style={hasLargeText ? styles.thumbnail : [styles.image, hasWidePhoto && styles.photo]}
       />
       {rank !== undefined && <RankBadge rank={rank} />}
       <Column fill gap="xs" padding="md" justify="center">
@@ -141,6 +144,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
   },
   image: { height: 'auto', borderRadius: 0 },
+  thumbnail: { marginTop: SPACING.md, marginLeft: SPACING.md },
   matchedRawMaterials: { flexGrow: 1, flexShrink: 1, flexBasis: 72 },
   photo: { width: '32%', minHeight: IMAGE_SIZE },
 }));

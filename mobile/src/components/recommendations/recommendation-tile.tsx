@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { ProductImage } from '@/components/products/product-image';
 import { ProductRating } from '@/components/products/product-rating';
@@ -13,8 +13,10 @@ import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
 import { useOpenProduct } from '@/lib/products/use-open-product';
 
-const TILE_WIDTH = 140;
+const MAX_TILE_WIDTH = 140;
 const LARGE_TEXT_TILE_WIDTH = 220;
+/** Leaves part of the third tile visible, which shows that the row scrolls. */
+const TILE_TO_WINDOW_RATIO = 0.39;
 
 interface RecommendationTileProps {
   product: ProductSummary;
@@ -24,9 +26,9 @@ interface RecommendationTileProps {
 
 export function RecommendationTile({ product, rank, reason }: RecommendationTileProps) {
   const openProduct = useOpenProduct();
-  const width = useHasLargeText() ? LARGE_TEXT_TILE_WIDTH : TILE_WIDTH;
+  const width = useTileWidth();
   return (
-    <Touchable onPress={() => openProduct(product)} style={[styles.tile, { width }]}>
+    <Touchable onPress={() => openProduct(product)} style={{ width, gap: SPACING.sm }}>
       <ProductImage product={product} size={width} />
       <RankBadge rank={rank} />
       <Column gap="xs">
@@ -43,9 +45,10 @@ export function RecommendationTile({ product, rank, reason }: RecommendationTile
 }
 
 export function RecommendationTileSkeleton() {
+  const width = useTileWidth();
   return (
-    <Column style={styles.tile}>
-      <Skeleton height={TILE_WIDTH} radius={RADIUS.card} />
+    <Column gap="sm" style={{ width }}>
+      <Skeleton height={width} radius={RADIUS.card} />
       <Skeleton width="40%" height={12} />
       <Skeleton height={36} />
       <Skeleton width="50%" />
@@ -54,4 +57,7 @@ export function RecommendationTileSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({ tile: { width: TILE_WIDTH, gap: SPACING.sm } });
+function useTileWidth(): number {
+  const regularWidth = Math.min(useWindowDimensions().width * TILE_TO_WINDOW_RATIO, MAX_TILE_WIDTH);
+  return useHasLargeText() ? LARGE_TEXT_TILE_WIDTH : regularWidth;
+}

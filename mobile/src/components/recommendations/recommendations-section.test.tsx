@@ -18,7 +18,7 @@ it('gives the reason from the segment that the server chose', async () => {
 
   await renderScreen('Home', { account: buildAccount() });
 
-  expect(await screen.findByText('4.8 from 24 adult dogs')).toBeOnTheScreen();
+  expect(await screen.findByText('24 adult dogs gave it 4.8')).toBeOnTheScreen();
 });
 
 it('waits for a member’s pets instead of requesting the guest ranking', async () => {

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Column, Row } from '@/components/ui/layout';
 import { QueryList } from '@/components/ui/query-list';
+import { SPACING } from '@/constants/spacing';
 import type { OwnReview } from '@/lib/api/generated/types.gen';
 import { openTab } from '@/lib/navigation/navigation-ref';
 import { useOpenProduct } from '@/lib/products/use-open-product';
@@ -43,7 +44,7 @@ function renderOwnReview({ item }: { item: OwnReview }) {
 function OwnReviewCard({ review }: { review: OwnReview }) {
   const openProduct = useOpenProduct();
   return (
-    <Column gap="md" padding="lg">
+    <Column gap="xs" padding="lg" style={{ paddingTop: SPACING.sm }}>
       <Row gap="sm">
         <Column fill>
           <ProductRow product={review.product} onPress={() => openProduct(review.product)} />

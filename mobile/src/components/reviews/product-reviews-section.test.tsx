@@ -58,7 +58,7 @@ it('combines the star, breed and sponsorship filters', async () => {
 
   await pressChip('Pets like Mochi');
   await pressChip('Not sponsored');
-  await pressButton('All stars');
+  await pressButton('All ratings');
   await userEvent.press(screen.getByRole('radio', { name: '2 stars' }));
 
   await waitFor(() =>

@@ -8,8 +8,12 @@ describe('summarizeProfile', () => {
   it.each<[string, Partial<NutrientRow>[]]>([
     ['Meets 2 minimums', [{}, {}]],
     ['Meets 1 minimum, no data for 1', [{ verdict: 'noData' }, {}]],
-    ['Below the minimum for 1, no data for 1', [{ verdict: 'below' }, { verdict: 'noData' }]],
-    ['Meets 1 minimum, above the maximum for 1', [{}, { exceedsMaximum: true }]],
+    ['Below the minimum for protein', [{ verdict: 'below' }, { verdict: 'noData' }]],
+    [
+      'Below the minimum for protein and fat',
+      [{ verdict: 'below' }, { nutrient: 'fat', verdict: 'below' }],
+    ],
+    ['Above the maximum for calcium', [{}, { nutrient: 'calcium', exceedsMaximum: true }]],
     ['Not enough on the label to check', [{ verdict: 'noData' }]],
   ])('returns "%s"', (expectedSummary, rows) => {
     const nutrientRows = rows.map(buildNutrientRow);

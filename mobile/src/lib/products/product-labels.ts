@@ -39,8 +39,23 @@ export function getTargetLabel({
 
 /** Lists allergens for use inside a sentence: "chicken, beef and egg". */
 export function formatAllergenList(allergens: Allergen[], conjunction: 'and' | 'or'): string {
-  // Hermes has no `Intl.ListFormat`.
-  const names = allergens.map((allergen) => i18n.t(`pets:allergens.${allergen}`).toLowerCase());
+  return formatList(
+    allergens.map((allergen) => i18n.t(`pets:allergens.${allergen}`)),
+    conjunction,
+  );
+}
+
+/** Lists nutrients for use inside a sentence: "protein and fat". */
+export function formatNutrientList(nutrients: Nutrient[]): string {
+  return formatList(
+    nutrients.map((nutrient) => i18n.t(`products:nutrients.${nutrient}`)),
+    'and',
+  );
+}
+
+// Hermes has no `Intl.ListFormat`.
+function formatList(labels: string[], conjunction: 'and' | 'or'): string {
+  const names = labels.map((label) => label.toLowerCase());
   const last = names.pop() ?? '';
   if (names.length === 0) return last;
   return i18n.t(`products:list.${conjunction}`, { others: names.join(', '), last });

@@ -22,7 +22,7 @@ export function formatSegmentName(pet: PetDetail, segment: Segment): string {
     : pluralizeBreedName(pet.breedName);
 }
 
-/** "4.8 from 24 Shiba Inus". A top product of the species has no reason. */
+/** "24 Shiba Inus gave it 4.8". A top product of the species has no reason. */
 export function formatReason(
   { segmentRating }: RecommendedProduct,
   pet: PetDetail | undefined,

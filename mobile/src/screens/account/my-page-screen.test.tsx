@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { setWeightUnit } from '@/lib/pets/weight';
+import { queryClient } from '@/lib/query/query-client';
 import { buildAccount, buildPet } from '@/test-support/builders';
 import { fillField, pressButton, pressDialogButton } from '@/test-support/form-actions';
 import { getRequests, mockApi, mockApiError } from '@/test-support/mock-api';
@@ -78,6 +79,17 @@ it('tells a suspended member why writing is unavailable', async () => {
   await renderScreen('MyPage', { account: buildAccount({ suspended: true }) });
 
   expect(await screen.findByText('Your account is suspended')).toBeOnTheScreen();
+});
+
+it('shows one error when the profile and the pets fail to load', async () => {
+  await renderScreen('MyPage', { account });
+  mockApiError('GET /me', 500, 'INTERNAL_ERROR');
+  mockApiError('GET /pets', 500, 'INTERNAL_ERROR');
+
+  await act(() => queryClient.resetQueries());
+
+  await waitFor(() => expect(screen.queryByText('My pets')).not.toBeOnTheScreen());
+  expect(screen.getAllByText('We couldn’t load this')).toHaveLength(1);
 });
 
 describe('deleting the account', () => {

@@ -7,7 +7,7 @@ import { getRequests, mockApi } from '@/test-support/mock-api';
 import { buildProductPage, buildProductSummary } from '@/test-support/product-builders';
 import { getCurrentRoute, renderScreen, setOnline } from '@/test-support/render-screen';
 
-const enterSearchText = (text: string) => fillField('Search products, brands or foods', text);
+const enterSearchText = (text: string) => fillField('Products, brands or foods', text);
 
 beforeEach(() => {
   mockApi('GET /dictionary', { items: REFERENCE_ENTRIES });

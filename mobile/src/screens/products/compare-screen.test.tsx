@@ -4,6 +4,7 @@ import { addToComparison } from '@/lib/products/compare-store';
 import { buildAccount, buildPet } from '@/test-support/builders';
 import { mockApi, mockApiError } from '@/test-support/mock-api';
 import {
+  buildNutrientRow,
   buildProductAllergen,
   buildProductDetail,
   buildProductPage,
@@ -45,6 +46,19 @@ it.each([
     );
   },
 );
+
+it('shows the maximum that a nutrient exceeds', async () => {
+  const nutrientRows = [buildNutrientRow({ maximumPercent: 25, exceedsMaximum: true })];
+  mockApi(
+    'GET /products/1',
+    buildProductDetail({ aafcoProfiles: [{ species: 'dog', lifeStage: 'adult', nutrientRows }] }),
+  );
+  addToComparison('1');
+
+  await renderScreen('Compare');
+
+  expect(await screen.findByText('AAFCO maximum 25%')).toBeOnTheScreen();
+});
 
 it('has a row for each allergen that the selected pet avoids', async () => {
   mockApi('GET /pets', { items: [buildPet({ avoidedAllergens: ['chicken'] })] });

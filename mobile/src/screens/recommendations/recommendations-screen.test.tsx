@@ -19,7 +19,7 @@ it('gives the reason for a ranked product', async () => {
 
   await renderScreen('Recommendations', { account });
 
-  expect(await screen.findByText('4.8 from 24 Shiba Inus')).toBeOnTheScreen();
+  expect(await screen.findByText('24 Shiba Inus gave it 4.8')).toBeOnTheScreen();
 });
 
 it('requests the selected segment and category', async () => {
