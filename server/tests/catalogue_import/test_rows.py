@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.media import build_image_bytes
+from sniffwell.media.jobs import delete_expired_uploads
+from tests.support.media import build_image_bytes, crash_after_file_write
 
 
 def test_row_becomes_a_product(run_import, list_products):
@@ -126,6 +127,21 @@ def test_image_is_stored_once_over_two_runs(run_import, list_products, client, t
     [image_url] = list_products()[0]["imageUrls"]
     assert client.get(image_url).status_code == 200
     assert len(list(tmp_path.glob("media/*.jpg"))) == 1
+
+
+def test_image_of_interrupted_import_is_deleted(run_import, dependencies, tmp_path, monkeypatch):
+    (tmp_path / "bag.jpg").write_bytes(build_image_bytes())
+    options = ("--image-directory", str(tmp_path))
+    crash_after_file_write(monkeypatch)
+    with pytest.raises(RuntimeError):
+        run_import("name,brand,image", "A,Tumble,bag.jpg", extra_options=options)
+    [path] = tmp_path.glob("media/*.jpg")
+
+    # The command reads the system clock, which can be years ahead of the test clock.
+    dependencies.clock.advance_time(days=36_500)
+    delete_expired_uploads(dependencies)
+
+    assert not path.exists()
 
 
 @pytest.mark.parametrize("image_name", ["missing.jpg", "text.jpg", "../outside.jpg"])

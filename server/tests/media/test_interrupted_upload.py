@@ -4,20 +4,13 @@ import pytest
 
 from sniffwell.media.images import process_image
 from sniffwell.media.jobs import delete_expired_uploads
-from tests.support.media import build_image_bytes, post_image
+from tests.support.media import build_image_bytes, crash_after_file_write, post_image
 from tests.support.responses import get_error
 
 
 @pytest.fixture
-def interrupted_upload_path(member, dependencies, tmp_path, monkeypatch):
-    """The file of an upload that stopped, with no clean-up, right after writing it."""
-    write_file = dependencies.media_storage.write_file
-
-    def write_file_and_crash(key, content):
-        write_file(key, content)
-        raise RuntimeError("simulated crash")
-
-    monkeypatch.setattr(dependencies.media_storage, "write_file", write_file_and_crash)
+def interrupted_upload_path(member, tmp_path, monkeypatch):
+    crash_after_file_write(monkeypatch)
     with suppress(RuntimeError):
         post_image(member, build_image_bytes())
     [path] = tmp_path.rglob("*.jpg")
