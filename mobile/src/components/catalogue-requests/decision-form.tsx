@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEditConflict } from '@/components/moderator/use-edit-conflict';
 import { ProductForm } from '@/components/product-form/product-form';
 import { Divider } from '@/components/ui/divider';
+import { NotFoundState } from '@/components/ui/not-found-state';
 import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -22,7 +24,6 @@ import { useProductForm } from '@/lib/product-form/use-product-form';
 
 import { AdoptedPhotosField } from './adopted-photos-field';
 import { AmendmentFields } from './amendment-fields';
-import { DecidedRequestState } from './decided-request-state';
 import { RejectRequestButton } from './reject-request-button';
 import { RequestChanges } from './request-changes';
 import { RequestOverview } from './request-overview';
@@ -73,7 +74,11 @@ export function DecisionForm({ latestRequest }: { latestRequest: CatalogueReques
     closeForm(t('approved'));
   }
 
-  if (isAlreadyDecided && !isDirty) return <DecidedRequestState status={status} />;
+  if (isAlreadyDecided && !isDirty) {
+    return (
+      <NotFoundState icon={CheckCheck} title={t('decidedTitle')} message={t(`decided.${status}`)} />
+    );
+  }
 
   const decidedProps = isAlreadyDecided && {
     isSubmitDisabled: true,

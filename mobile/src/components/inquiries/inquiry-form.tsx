@@ -51,6 +51,7 @@ export function InquiryForm({ onSent }: { onSent: () => void }) {
         name="body"
         label={t('form.body')}
         placeholder={t('form.bodyPlaceholder')}
+        hint={t('form.bodyHint')}
         note={hasDraft ? t('ui:draft.saved') : undefined}
         characterLimit={MAX_INQUIRY_TEXT_LENGTH}
         multiline

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { TextField } from '@/components/ui/text-field';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { ModeratorTrialEvent } from '@/lib/api/generated/types.gen';
 import { showToast } from '@/lib/feedback/toast';
 import {
@@ -46,6 +47,7 @@ export function EventForm({ latestEvent, onSaved }: EventFormProps) {
   const saveEvent = useSaveTrialEvent(event);
   const { control } = form;
   const { allowExit } = useDiscardGuard(form.formState.isDirty);
+  const numberFieldStyle = { flexGrow: 1, flexBasis: useHasLargeText() ? '100%' : '40%' } as const;
   const isDraft = !event || event.status === 'draft';
   const isOpen = event?.status === 'open';
 
@@ -72,9 +74,9 @@ export function EventForm({ latestEvent, onSaved }: EventFormProps) {
         characterLimit={MAX_TITLE_LENGTH}
         returnKeyType="next"
       />
-      <Row gap="md" align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         {NUMBER_FIELD_NAMES.map((name) => (
-          <Column key={name} fill>
+          <Column key={name} style={numberFieldStyle}>
             <TextField
               control={control}
               name={name}

@@ -16,6 +16,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { UnderlineTabs } from '@/components/ui/underline-tabs';
 import type { ScreenProps } from '@/constants/routes';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { Board, PostSort } from '@/lib/api/generated/types.gen';
 import { zBoard, zPostSort } from '@/lib/api/generated/zod.gen';
 import { runWriteAction } from '@/lib/auth/write-action';
@@ -28,6 +29,7 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>) {
   const [boardTab, setBoardTab] = useState<Board | 'all'>('all');
   const [sort, setSort] = useState<PostSort>('latest');
   const board = boardTab === 'all' ? undefined : boardTab;
+  const hasLargeText = useHasLargeText();
   const postsQuery = usePosts({ board, sort });
   const headerActions = (
     <>
@@ -49,7 +51,7 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>) {
       />
       <Row gap="sm" paddingHorizontal="lg">
         <Text variant="hint" color="textTertiary" fill>
-          {t(`boardDescriptions.${boardTab}`)}
+          {!hasLargeText && t(`boardDescriptions.${boardTab}`)}
         </Text>
         <OptionMenu
           title={t('sort.title')}

@@ -1,4 +1,5 @@
 import giftImage from '@lobehub/fluent-emoji-3d/assets/1f381.webp';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +8,7 @@ import { NoTrialsState } from '@/components/trials/no-trials-state';
 import { TrialCardSkeleton } from '@/components/trials/trial-card';
 import { Card } from '@/components/ui/card';
 import { StackHeader } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
 import { Illustration } from '@/components/ui/illustration';
 import { Column, Row } from '@/components/ui/layout';
 import { QueryList } from '@/components/ui/query-list';
@@ -14,6 +16,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import type { ScreenProps } from '@/constants/routes';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { SPACING } from '@/constants/spacing';
 import type { TrialEventItem } from '@/lib/api/generated/types.gen';
 import { useTrialEvents } from '@/lib/trials/trial-queries';
@@ -21,9 +24,15 @@ import { useTrialEvents } from '@/lib/trials/trial-queries';
 export function TrialsScreen({ navigation }: ScreenProps<'Trials'>) {
   const { t } = useTranslation('trials');
   const eventsQuery = useTrialEvents();
-  const headerActions = (
+  const myTrialsAction = {
+    label: t('myTrials.title'),
+    onPress: () => navigation.navigate('MyTrials'),
+  };
+  const headerActions = useHasLargeText() ? (
+    <IconButton icon={ClipboardList} {...myTrialsAction} />
+  ) : (
     <Column paddingHorizontal="md">
-      <TextLink label={t('myTrials.title')} onPress={() => navigation.navigate('MyTrials')} />
+      <TextLink {...myTrialsAction} />
     </Column>
   );
   return (
