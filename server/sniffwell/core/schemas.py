@@ -2,7 +2,7 @@
 
 import re
 from datetime import UTC, datetime
-from typing import Annotated, Self
+from typing import Annotated, Self, cast
 
 from pydantic import (
     AwareDatetime,
@@ -66,7 +66,8 @@ class RequestModel(_CamelCaseModel):
     @classmethod
     def read_fields(cls, source: object) -> Self:
         """Copy this model's fields from a row or a larger model, without validating them again."""
-        return cls.model_construct(**{name: getattr(source, name) for name in cls.model_fields})
+        values = {name: getattr(source, name) for name in cls.model_fields}
+        return cast(Self, cls.model_construct(**values))
 
 
 class ResponseModel(_CamelCaseModel):
