@@ -1,4 +1,4 @@
-"""Patterns for a remark that lists what a product lacks, such as "No corn, wheat or soy".
+"""Remarks that list what a product lacks, such as "No corn, wheat or soy".
 
 A false match hides an allergen, so a remark must be a whole sentence, bracket or raw material.
 """
@@ -31,7 +31,7 @@ def _build_and_claim(items: str) -> str:
     return rf"(?:{_NEGATION}{items}|{items}[\s-]free){_END}"
 
 
-ABSENCE_CLAIM_PATTERN = re.compile(
+_CERTAIN_CLAIM_PATTERN = re.compile(
     rf"(?:^|{_SENTENCE_START}|{_BRACKET_START})"
     rf"(?:{_NEGATION}{_OR_LIST}|{_FREE_FROM}{_AND_LIST}){_END}"
     rf"|(?:{_SENTENCE_START}|{_BRACKET_START}){_build_and_claim(_AND_PAIR)}",
@@ -39,7 +39,26 @@ ABSENCE_CLAIM_PATTERN = re.compile(
 )
 
 # These can also name an ingredient: "Rice, chicken and grain free" may be chicken without grain.
-AMBIGUOUS_CLAIM_PATTERN = re.compile(
+_AMBIGUOUS_CLAIM_PATTERN = re.compile(
     rf"^{_build_and_claim(_AND_PAIR)}|{_SENTENCE_START}{_build_and_claim(_AND_LIST)}",
     re.IGNORECASE,
 )
+
+# Every claim has one of these words. Few labels do, and this search is much faster.
+_NEGATION_WORD_PATTERN = re.compile(r"free|without|not?[\s:]")
+
+
+def mask_claim_commas(text: str) -> str:
+    """Return text with a space for each comma inside a claim, so that no claim is split."""
+    if _NEGATION_WORD_PATTERN.search(text.lower()):
+        for pattern in (_CERTAIN_CLAIM_PATTERN, _AMBIGUOUS_CLAIM_PATTERN):
+            text = pattern.sub(lambda claim: claim.group().replace(",", " "), text)
+    return text
+
+
+def remove_claims(text: str) -> tuple[str, list[str]]:
+    """Return text without any claim, and those of the claims that are ambiguous."""
+    if not _NEGATION_WORD_PATTERN.search(text.lower()):
+        return text, []
+    text = _CERTAIN_CLAIM_PATTERN.sub("", text)
+    return _AMBIGUOUS_CLAIM_PATTERN.sub("", text), _AMBIGUOUS_CLAIM_PATTERN.findall(text)

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
-from sniffwell.ingredients.absence_claims import ABSENCE_CLAIM_PATTERN, AMBIGUOUS_CLAIM_PATTERN
+from sniffwell.ingredients.absence_claims import remove_claims
 from sniffwell.ingredients.allergen_terms import ENGLISH_PHRASES, SourceKind, Term
 from sniffwell.ingredients.allergens import Allergen, AllergenResult, AllergenStatus
 from sniffwell.ingredients.glossary import find_glossary_entry
@@ -48,9 +48,8 @@ def check_allergens(raw_materials: Sequence[str]) -> list[AllergenResult]:
         for allergen in analysis.contains:
             contains_indexes.setdefault(allergen, index)
         # On an unreadable label, a word such as "com" is more likely Portuguese than "corn".
-        for allergen in analysis.may_contain.union(
-            analysis.misread_allergens if is_readable else ()
-        ):
+        misread_allergens = analysis.misread_allergens if is_readable else ()
+        for allergen in (*analysis.may_contain, *misread_allergens):
             may_contain_indexes.setdefault(allergen, index)
 
     def build_result(allergen: Allergen) -> AllergenResult:
@@ -75,9 +74,9 @@ def _is_readable(analyses: Sequence[_RawMaterialAnalysis]) -> bool:
 
 @lru_cache(maxsize=16_384)
 def _analyze_raw_material(raw_material: str) -> _RawMaterialAnalysis:
-    text = ABSENCE_CLAIM_PATTERN.sub("", raw_material)
-    matches, terms = _match_clauses(AMBIGUOUS_CLAIM_PATTERN.sub("", text))
-    for claim in AMBIGUOUS_CLAIM_PATTERN.findall(text):
+    text, ambiguous_claims = remove_claims(raw_material)
+    matches, terms = _match_clauses(text)
+    for claim in ambiguous_claims:
         _, claim_terms = _match_clauses(claim)
         terms += [Term(may_contain=term.contains | term.may_contain) for term in claim_terms]
     words = [word for match in matches for word in match.phrase]

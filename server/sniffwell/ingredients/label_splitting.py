@@ -2,7 +2,7 @@
 
 import re
 
-from sniffwell.ingredients.absence_claims import ABSENCE_CLAIM_PATTERN, AMBIGUOUS_CLAIM_PATTERN
+from sniffwell.ingredients.absence_claims import mask_claim_commas
 
 _OPENING_BRACKETS = "([{（"
 _CLOSING_BRACKETS = ")]}）"
@@ -56,14 +56,11 @@ def _remove_final_period(text: str) -> str:
 
 
 def _find_separator_indexes(text: str, delimiter_pattern: re.Pattern[str]) -> list[int]:
-    masked_text = text
-    for claim_pattern in (ABSENCE_CLAIM_PATTERN, AMBIGUOUS_CLAIM_PATTERN):
-        masked_text = claim_pattern.sub(lambda claim: claim.group().replace(",", " "), masked_text)
     separator_indexes: list[int] = []
     # For each open bracket, the number of separators before it. Enclosed separators are
     # discarded only when the bracket closes, so an unclosed bracket encloses nothing.
     separator_counts: list[int] = []
-    for match in delimiter_pattern.finditer(masked_text):
+    for match in delimiter_pattern.finditer(mask_claim_commas(text)):
         if match.group() in _OPENING_BRACKETS:
             separator_counts.append(len(separator_indexes))
         elif match.group() not in _CLOSING_BRACKETS:
