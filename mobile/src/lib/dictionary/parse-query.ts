@@ -6,7 +6,7 @@ import { splitSegments, stemWord } from './words';
 
 export type QueryWord = { text: string; kind: 'food' | 'filler' | 'unknown' };
 
-type ParsedQuery = { namedEntries: DictionaryEntryDetail[]; words: QueryWord[] };
+export type ParsedQuery = { namedEntries: DictionaryEntryDetail[]; words: QueryWord[] };
 
 /** An occurrence of `term` in a segment, from word index `start` up to but excluding `end`. */
 type Occurrence = { term: Term; start: number; end: number };

@@ -1,7 +1,10 @@
 import type { DictionaryEntryDetail } from '@/lib/api/generated/types.gen';
 import { REFERENCE_ENTRIES } from '@/test-support/dictionary-builders';
 
+import { findMatches } from './find-matches';
+import { parseQuery } from './parse-query';
 import { searchDictionary } from './search-dictionary';
+import { getSearchIndex } from './search-index';
 
 function listNames(predicate: (entry: DictionaryEntryDetail) => boolean) {
   return REFERENCE_ENTRIES.filter(predicate).flatMap((entry) =>
@@ -22,8 +25,9 @@ function listMisspellings(name: string) {
   });
 }
 
+/** The first match of `searchDictionary`, without the cost of its suggestions. */
 function findAnswer(query: string) {
-  return searchDictionary(REFERENCE_ENTRIES, query).matches[0];
+  return findMatches(parseQuery(getSearchIndex(REFERENCE_ENTRIES), query))[0];
 }
 
 const isSafeForEither = (entry?: DictionaryEntryDetail) =>

@@ -1,9 +1,9 @@
 import type { DictionaryEntryDetail } from '@/lib/api/generated/types.gen';
 
+import { findMatches } from './find-matches';
 import { findSuggestions } from './find-suggestions';
 import { parseQuery } from './parse-query';
 import { getSearchIndex } from './search-index';
-import { compareSeverity, isDangerous } from './verdicts';
 
 export type DictionarySearchResult = {
   /** Entries that the query names, most dangerous first. Only these answer the query. */
@@ -17,15 +17,9 @@ export function searchDictionary(
   query: string,
 ): DictionarySearchResult {
   const searchIndex = getSearchIndex(entries);
-  const { namedEntries, words } = parseQuery(searchIndex, query);
-
-  // An unknown word can make a harmless food harmful ("chicken tikka", "raw lamb").
-  const hasUnknownWord = words.some((word) => word.kind === 'unknown');
-  const matches = [...new Set(namedEntries)]
-    .filter((entry) => isDangerous(entry) || !hasUnknownWord)
-    .sort(compareSeverity);
-
-  const suggestions = [...new Set(findSuggestions(searchIndex, words))].filter(
+  const parsedQuery = parseQuery(searchIndex, query);
+  const matches = findMatches(parsedQuery);
+  const suggestions = [...new Set(findSuggestions(searchIndex, parsedQuery.words))].filter(
     (entry) => !matches.includes(entry),
   );
   return { matches, suggestions };
