@@ -9,17 +9,19 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const babelOptions = {
-  // The navigator imports every screen. With lazy imports, a test loads only what it renders.
-  presets: [['babel-preset-expo', { lazyImports: true }]],
-  caller: { name: 'metro', bundler: 'jest', platform: 'ios' },
+  configFile: require.resolve('./jest.babel.config.js'),
+  caller: { name: 'metro', bundler: 'jest', platform: 'ios', engine: 'hermes' },
+  inputSourceMap: false,
 };
 
 /** @type {import('jest').Config} */
 module.exports = {
   preset: 'jest-expo',
   transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
-  // The default leaves one core idle, which is half of a small CI machine.
-  maxWorkers: '100%',
+  // With an empty cache, each worker transforms the same libraries, so more workers gain little.
+  maxWorkers: '50%',
+  // No test waits for real time, and no timer outlives its test file.
+  fakeTimers: { enableGlobally: true },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./src/test-support/library-mocks.ts', './src/test-support/setup.ts'],
   moduleNameMapper: {
@@ -31,7 +33,11 @@ module.exports = {
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
+    // These are already CommonJS.
+    '/node_modules/.*/lib/commonjs/.*\\.js$',
+    '/node_modules/react-native/Libraries/Renderer/implementations/',
+    '/node_modules/expo/virtual/streams.js',
   ],
   // With an empty cache, the first render also transforms every module that it loads.
-  testTimeout: 360_000,
+  testTimeout: 120_000,
 };

@@ -6,14 +6,11 @@ const setGlobalHandler = jest.fn();
 const enablePromiseRejectionTracker = jest.fn();
 
 beforeEach(() => {
-  jest.useFakeTimers();
   Object.assign(globalThis, {
     ErrorUtils: { getGlobalHandler: () => defaultHandler, setGlobalHandler },
     HermesInternal: { enablePromiseRejectionTracker },
   });
 });
-
-afterEach(() => jest.useRealTimers());
 
 it('passes an uncaught error to the listener and then to the default handler', async () => {
   const listener = jest.fn(async () => undefined);

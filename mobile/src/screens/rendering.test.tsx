@@ -10,9 +10,6 @@ import { renderScreen } from '@/test-support/render-screen';
 import { buildRecommendationList } from '@/test-support/review-builders';
 import { buildTrialEvent } from '@/test-support/trial-builders';
 
-// FlashList updates from timers, which must fire inside `act`.
-jest.useFakeTimers();
-
 it('shows Home from the cache when it is opened again', async () => {
   const trial = { ...buildTrialEvent(), applicationStatus: null };
   mockApi('GET /trials', { items: [trial], nextCursor: null });

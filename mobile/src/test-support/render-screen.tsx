@@ -12,8 +12,8 @@ import { TAB_SCREENS } from '@/navigation/screens';
 import { signInAccount } from './session';
 import { testDependencies } from './test-dependencies';
 
-/** The route below the rendered screen. It sends no request. */
-export const PREVIOUS_ROUTE_NAME = 'Settings';
+/** The route below the rendered screen. It has few elements and sends no request. */
+export const PREVIOUS_ROUTE_NAME = 'PostSearch';
 
 interface RenderOptions<Name extends keyof RootStackParamList> {
   params?: RootStackParamList[Name];

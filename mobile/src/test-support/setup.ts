@@ -2,7 +2,7 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { act, cleanupAsync } from '@testing-library/react-native';
 
 import { client } from '@/lib/api/generated/client.gen';
 import { endSession } from '@/lib/auth/session';
@@ -13,17 +13,9 @@ import { queryClient } from '@/lib/query/query-client';
 import { mockAdapter, resetMockApi } from './mock-api';
 import { testDependencies } from './test-dependencies';
 
-configure({ asyncUtilTimeout: 10_000 });
 client.setConfig({ adapter: mockAdapter });
 // Query notifications arrive from a timer, which can fire between a test's awaited steps.
 notifyManager.setNotifyFunction((notify) => act(notify));
-
-// A finite gcTime starts timers that keep Jest from exiting.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, gcTime: Infinity },
-  mutations: { ...mutations, gcTime: Infinity },
-});
 
 beforeEach(async () => {
   setDependencies(testDependencies);

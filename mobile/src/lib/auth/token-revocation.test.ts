@@ -14,7 +14,7 @@ const { readSignedOutTokens, writeSignedOutTokens } = testDependencies.tokenStor
 let stopRetries: () => void;
 
 function flushPromises() {
-  return new Promise((resolve) => setTimeout(resolve));
+  return jest.advanceTimersByTimeAsync(0);
 }
 
 async function signInAndOut(id: string) {

@@ -54,7 +54,6 @@ function cacheOperation(operationName: OperationName) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   sockets = [];
   // MessageEvent is undefined on a phone.
   Object.assign(globalThis, { WebSocket: FakeWebSocket, MessageEvent: undefined });
@@ -64,7 +63,6 @@ beforeEach(() => {
 
 afterEach(() => {
   stopLiveUpdates();
-  jest.useRealTimers();
 });
 
 it('opens no socket for a guest without subscriptions', async () => {

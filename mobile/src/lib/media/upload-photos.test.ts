@@ -7,6 +7,8 @@ import { getRequests, mockApi, mockNetworkError } from '@/test-support/mock-api'
 import { uploadPhoto, uploadPhotos } from './upload-photos';
 import { setUpload, useUploadStore } from './upload-store';
 
+jest.useFakeTimers({ advanceTimers: true });
+
 beforeEach(() => {
   useUploadStore.setState({ uploadsByFileName: {} });
   mockApi('POST /media', async () => {

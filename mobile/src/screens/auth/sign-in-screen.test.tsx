@@ -20,7 +20,7 @@ async function requestCode(email: string) {
 async function signIn(email = 'sam@example.com', code = '004217') {
   await requestCode(email);
   await fireEventAsync.changeText(await screen.findByLabelText('Six-digit code'), code);
-  await waitFor(() => expect(screen.queryByText('Check your email')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Check your email')).not.toBeOnTheScreen());
 }
 
 beforeEach(() => {

@@ -8,13 +8,10 @@ import { getCurrentRoute, renderScreen, setOnline } from '@/test-support/render-
 
 const ENTRIES = selectReferenceEntries('banana', 'garlic', 'grape', 'ketchup', 'plain-bread');
 
-// The tab view and FlashList update from timers, which must fire inside `act`.
-jest.useFakeTimers();
-
 async function renderDictionary(query?: string) {
   mockApi('GET /dictionary', { items: ENTRIES });
   await renderScreen('Dictionary', { params: { query } });
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
 }
 
 function listVisibleNames() {

@@ -13,9 +13,6 @@ import {
   DELIVERY_ADDRESS,
 } from '@/test-support/trial-builders';
 
-// FlashList updates from timers, which must fire inside `act`.
-jest.useFakeTimers();
-
 async function renderEvent(
   overrides: Partial<ModeratorTrialEvent>,
   applications: TrialApplicationDetail[] = [],

@@ -13,9 +13,6 @@ import {
   DELIVERY_ADDRESS,
 } from '@/test-support/trial-builders';
 
-// FlashList updates from timers, which must fire inside `act`.
-jest.useFakeTimers();
-
 const ADDRESS_ROUTE = 'PUT /trial-applications/30/delivery-address';
 
 async function renderMyTrials(application: TrialApplicationDetail) {

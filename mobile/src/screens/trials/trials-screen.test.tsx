@@ -6,9 +6,6 @@ import { mockApi } from '@/test-support/mock-api';
 import { getCurrentRoute, renderScreen } from '@/test-support/render-screen';
 import { buildTrialEvent } from '@/test-support/trial-builders';
 
-// FlashList updates from timers, which must fire inside `act`.
-jest.useFakeTimers();
-
 describe.each(['Trials', 'Home'] as const)('trial events on %s', (routeName) => {
   beforeEach(() => {
     const event = buildTrialEvent({ applyUntil: addDays(new Date(), 3).toISOString() });
