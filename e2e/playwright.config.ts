@@ -4,15 +4,20 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 import {
-  API_URL,
   APP_URL,
   getDatabaseUrl,
+  getPorts,
   OUTPUT_DIRECTORY,
   PORTS,
   ROOT_DIRECTORY,
+  WORKER_COUNT,
 } from './support/environment';
 
-const SERVER_START_TIMEOUT_MS = 600_000;
+const SERVER_OPTIONS = {
+  cwd: ROOT_DIRECTORY,
+  timeout: 600_000,
+  reuseExistingServer: !process.env.CI,
+};
 
 // The headless shell comes first: it builds no browser window, so a test takes much less CPU time.
 const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
@@ -34,13 +39,24 @@ function findChromiumPath(): string {
   return chromiumPath;
 }
 
+/** Each worker has its own API and database, because some tests move the API's clock. */
+function buildApiServer(workerIndex: number) {
+  const port = getPorts(workerIndex).api;
+  return {
+    ...SERVER_OPTIONS,
+    name: `API ${workerIndex}`,
+    command: `npm run dev:api -- --host 127.0.0.1 --port ${port} --reset --product-count 300`,
+    env: { DATABASE_URL: getDatabaseUrl('e2e', workerIndex) },
+    url: `http://127.0.0.1:${port}/health`,
+  };
+}
+
 const exportCommand = 'npm exec --workspace dev/app -- expo export --platform web --no-minify';
 const serveCommand = `npx sirv dev/app/dist --single --dev --quiet --host 127.0.0.1 --port ${PORTS.app}`;
 
 export default defineConfig({
   outputDir: path.join(OUTPUT_DIRECTORY, 'results'),
-  // The tests share one API process, and some of them move its clock.
-  workers: 1,
+  workers: WORKER_COUNT,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
@@ -66,23 +82,13 @@ export default defineConfig({
     })),
   ],
   webServer: [
+    ...Array.from({ length: WORKER_COUNT }, (_, workerIndex) => buildApiServer(workerIndex)),
     {
-      name: 'API',
-      command: `npm run dev:api -- --host 127.0.0.1 --port ${PORTS.api} --reset --product-count 300`,
-      env: { DATABASE_URL: getDatabaseUrl('e2e') },
-      url: `${API_URL}/health`,
-      cwd: ROOT_DIRECTORY,
-      timeout: SERVER_START_TIMEOUT_MS,
-      reuseExistingServer: !process.env.CI,
-    },
-    {
+      ...SERVER_OPTIONS,
       name: 'App',
       command: process.env.E2E_SKIP_EXPORT ? serveCommand : `${exportCommand} && ${serveCommand}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       url: APP_URL,
-      cwd: ROOT_DIRECTORY,
-      timeout: SERVER_START_TIMEOUT_MS,
-      reuseExistingServer: !process.env.CI,
     },
   ],
 });

@@ -46,5 +46,5 @@ export async function startProductionApi(mediaDirectory: string): Promise<StopSe
   execFileSync(PYTHON_PATH, ['-c', CREATE_DATABASE_SCRIPT], options);
   execFileSync(PYTHON_PATH, ['-m', 'sniffwell', 'migrate'], options);
 
-  return startSecondApi(['uvicorn', 'sniffwell.main:app'], env);
+  return startSecondApi(['uvicorn', 'sniffwell.main:app', '--log-level', 'warning'], env);
 }
