@@ -53,7 +53,7 @@ def load_donations(context: SampleContext) -> None:
 def _choose_donations(
     context: SampleContext, random: Random, sample: SampleCampaign
 ) -> dict[int, int]:
-    amounts_by_user_id = {}
+    amounts_by_user_id: dict[int, int] = {}
     donor_count = random.randint(*DONOR_COUNT_RANGE)
     for member in random.sample(context.members, len(context.members)):
         amount = random.choice(DONATION_AMOUNTS)
