@@ -68,7 +68,9 @@ export function RequestForm({ type, initialProduct, query }: RequestFormProps) {
     <ProductForm form={form} submitLabel={t('form.submit')} onSubmit={submitRequest}>
       {isRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
       {product && <ProductRow product={product} />}
-      <Notice tone="primary" icon={REQUEST_TYPE_ICONS[type]} message={t(`types.${type}.intro`)} />
+      {!isRestored && (
+        <Notice tone="primary" icon={REQUEST_TYPE_ICONS[type]} message={t(`types.${type}.intro`)} />
+      )}
       <PhotoField
         control={form.control}
         name="photoUrls"
