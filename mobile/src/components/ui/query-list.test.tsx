@@ -1,3 +1,4 @@
+import NetInfo from '@react-native-community/netinfo';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { queryClient } from '@/lib/query/query-client';
@@ -41,6 +42,15 @@ it('shows the offline state when nothing is cached', async () => {
   renderComponent(<ExampleList fetchPage={jest.fn()} />);
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
+});
+
+it('probes the connection on retry while offline', async () => {
+  setOnline(false);
+  renderComponent(<ExampleList fetchPage={jest.fn()} />);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
 it('loads the first page on retry after a failure', async () => {
