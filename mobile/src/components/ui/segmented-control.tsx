@@ -2,20 +2,22 @@ import { View } from 'react-native';
 
 import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/spacing';
 import { createStyles } from '@/hooks/create-styles';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import type { SingleChoiceProps } from './option';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-/** A single choice among two or three short options of equal width. */
+/** A single choice among two or three short options of equal width. Large text stacks them. */
 export function SegmentedControl<const Value>({
   options,
   value,
   onChange,
 }: SingleChoiceProps<Value>) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <View role="radiogroup" style={styles.track}>
+    <View role="radiogroup" style={[styles.track, !hasLargeText && styles.row]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -24,7 +26,11 @@ export function SegmentedControl<const Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              !hasLargeText && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant="label"
@@ -43,11 +49,12 @@ export function SegmentedControl<const Value>({
 
 const useStyles = createStyles((colors) => ({
   track: {
-    flexDirection: 'row',
     borderRadius: RADIUS.control,
     backgroundColor: colors.backgroundInset,
   },
-  segment: { flex: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: RADIUS.control },
+  row: { flexDirection: 'row' },
+  equalWidth: { flex: 1 },
+  segment: { justifyContent: 'center', padding: SPACING.xs, borderRadius: RADIUS.control },
   selected: {
     borderWidth: BORDER_WIDTH,
     borderColor: colors.primary,

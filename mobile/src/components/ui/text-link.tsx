@@ -40,6 +40,11 @@ export function TextLink({
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
   label: { flexShrink: 1 },
 });
