@@ -9,7 +9,7 @@ import { addComparedProduct, PRODUCT_IDS, searchCatalogue } from '../support/pro
 
 async function scrollToText(page: Page, text: string): Promise<void> {
   await page
-    .getByText(text)
+    .getByText(text, { exact: true })
     .first()
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
