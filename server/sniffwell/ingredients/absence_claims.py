@@ -8,6 +8,7 @@ import re
 # A remark on its own line often has no period before it, and splitting removes the line break.
 _SENTENCE_START = r"(?:(?<=[.!])\s+|\s(?-i:(?=(?:No|Free|Contains) [a-z])))"
 _BRACKET_START = r"(?<=\()"
+_SUSPENDED_HYPHEN = r"(?=\w+-\s)"
 _END = r"(?=[.!)]|$)"
 
 # One noun, so that the ingredient "no salt chicken or beef broth" does not match. The group is
@@ -34,13 +35,14 @@ def _build_and_claim(items: str) -> str:
 _CERTAIN_CLAIM_PATTERN = re.compile(
     rf"(?:^|{_SENTENCE_START}|{_BRACKET_START})"
     rf"(?:{_NEGATION}{_OR_LIST}|{_FREE_FROM}{_AND_LIST}){_END}"
-    rf"|(?:{_SENTENCE_START}|{_BRACKET_START}){_build_and_claim(_AND_PAIR)}",
+    rf"|(?:{_SENTENCE_START}|{_BRACKET_START}{_SUSPENDED_HYPHEN}){_build_and_claim(_AND_PAIR)}",
     re.IGNORECASE,
 )
 
 # These can also name an ingredient: "Rice, chicken and grain free" may be chicken without grain.
 _AMBIGUOUS_CLAIM_PATTERN = re.compile(
-    rf"^{_build_and_claim(_AND_PAIR)}|{_SENTENCE_START}{_build_and_claim(_AND_LIST)}",
+    rf"(?:^|{_BRACKET_START}){_build_and_claim(_AND_PAIR)}"
+    rf"|{_SENTENCE_START}{_build_and_claim(_AND_LIST)}",
     re.IGNORECASE,
 )
 

@@ -12,7 +12,7 @@ from sniffwell.ingredients.glossary import find_glossary_entry
 from sniffwell.ingredients.ocr_errors import (
     find_misread_allergens,
     is_misspelled_word,
-    list_words_with_digits,
+    list_words_with_non_letters,
 )
 from sniffwell.ingredients.term_matching import NEUTRAL_TERM, TermMatch, match_terms
 
@@ -80,7 +80,7 @@ def _analyze_raw_material(raw_material: str) -> _RawMaterialAnalysis:
         _, claim_terms = _match_clauses(claim)
         terms += [Term(may_contain=term.contains | term.may_contain) for term in claim_terms]
     words = [word for match in matches for word in match.phrase]
-    misread_allergens = map(find_misread_allergens, [*words, *list_words_with_digits(text)])
+    misread_allergens = map(find_misread_allergens, [*words, *list_words_with_non_letters(text)])
     return _RawMaterialAnalysis(
         contains=frozenset(allergen for term in terms for allergen in term.contains),
         may_contain=frozenset(allergen for term in terms for allergen in term.may_contain),

@@ -13,6 +13,7 @@ from sniffwell.ingredients.words import MISSPELLING_LENGTHS, list_deletion_varia
 _CONFUSABLE_GLYPHS = {
     "rn": "m",
     "vv": "w",
+    "!": "l",
     "0": "o",
     "1": "l",
     "5": "s",
@@ -25,7 +26,7 @@ _CONFUSABLE_GLYPHS = {
     "v": "y",
 }
 _CONFUSABLE_GLYPH_PATTERN = re.compile("|".join(_CONFUSABLE_GLYPHS))
-_ALPHANUMERIC_WORD_PATTERN = re.compile(r"\w+")
+_WHOLE_WORD_PATTERN = re.compile(r"\w+(?:!\w+)*")
 _MIN_MISREAD_WORD_LENGTH = 3
 
 _NORMALIZED_KNOWN_WORDS = frozenset(map(normalize_word, KNOWN_WORDS))
@@ -47,9 +48,9 @@ def is_misspelled_word(word: str) -> bool:
     )
 
 
-def list_words_with_digits(text: str) -> list[str]:
-    """Return words such as "s0y" whole. Tokenization splits them at the digit."""
-    words = _ALPHANUMERIC_WORD_PATTERN.findall(text.lower())
+def list_words_with_non_letters(text: str) -> list[str]:
+    """Return words such as "s0y" and "m!lk" whole. Tokenization splits them at the non-letter."""
+    words = _WHOLE_WORD_PATTERN.findall(text.lower())
     return [word for word in words if not (word.isalpha() or word.isdigit())]
 
 

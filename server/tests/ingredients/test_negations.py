@@ -75,6 +75,8 @@ def test_free_negates_only_the_previous_term(label):
         "Chicken and wheat free",
         "Sweet potato, chicken and wheat free",
         "Apples, no added sugar and chicken",
+        "Apples, salt, chunks (chicken and grain free)",
+        "Apples, kelp, chunks (no salt and chicken)",
         "Rabbit, salt. Chicken, sugar and wheat free.",
     ],
 )

@@ -8,6 +8,7 @@ from tests.ingredients.support import get_allergens, get_chicken_result, get_fla
     [
         ("com", "corn"),
         ("s0y", "soy"),
+        ("ch!cken", "chicken"),
         ("rlce", "rice"),
         ("eqgs", "egg"),
         ("1amb", "lamb"),
@@ -15,7 +16,7 @@ from tests.ingredients.support import get_allergens, get_chicken_result, get_fla
         ("pcas", "pea"),
     ],
 )
-def test_misread_short_word_reports_may_contain(word, expected_allergen):
+def test_misread_word_reports_may_contain(word, expected_allergen):
     assert get_allergens(f"Rabbit, dried {word}, salt", "mayContain") == {expected_allergen}
 
 
