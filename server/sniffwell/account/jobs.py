@@ -34,5 +34,5 @@ def _delete_next_batch(session: Session, clock: Clock, user_id: int) -> None:
         or delete_author_reviews(session, user_id, CONTENT_BATCH_SIZE)
     )
     if not deleted_count:
-        delete_reports_on_author(session, user_id)
+        delete_reports_on_author(session, clock, user_id)
         session.execute(delete(ContentDeletion).filter_by(user_id=user_id))

@@ -63,7 +63,9 @@ async def confirm_deletion(
         error_code = error.code
     else:
         template_name = "deletion_done.html" if is_deleted else "deletion_no_account.html"
-        return render_page(dependencies.settings, template_name, email=email)
+        return render_page(
+            dependencies.settings, template_name, email=email, delete_content=delete_content
+        )
     return _render_form(dependencies, _CODE_TEMPLATE, email, error_code, delete_content)
 
 

@@ -29,8 +29,11 @@ def erase_report_data(session: Session, clock: Clock, user_id: int) -> None:
     session.execute(delete(Report).where(Report.reporter_id == user_id))
 
 
-def delete_reports_on_author(session: Session, author_id: int) -> None:
+def delete_reports_on_author(session: Session, clock: Clock, author_id: int) -> None:
     """Delete the reports that quote the locked author's content."""
+    statement = select(Report.id).filter_by(author_id=author_id, status=ReportStatus.OPEN)
+    for report_id in session.scalars(statement).all():
+        publish_live_update(session, clock, LiveUpdateType.REPORT_QUEUE, report_id)
     session.execute(delete(Report).where(Report.author_id == author_id))
 
 

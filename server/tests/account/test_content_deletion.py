@@ -11,6 +11,7 @@ from tests.support.community import (
     list_post_titles,
 )
 from tests.support.concurrency import run_in_parallel
+from tests.support.live_updates import receive_topics, subscribe_to_topics
 from tests.support.products import create_product, get_product
 from tests.support.reports import create_reports, list_report_queue
 from tests.support.reviews import create_review, hide_review, list_reviews
@@ -104,6 +105,16 @@ def test_reports_that_quote_the_content_are_deleted(client, member, moderator, d
     delete_account_with_content(member, dependencies)
 
     assert list_report_queue(moderator) == []
+
+
+def test_deleted_reports_update_the_open_queue(client, member, moderator, dependencies):
+    create_reports(client, "post", create_post(member))
+    member.delete("/me", params={"deleteContent": True})
+
+    with subscribe_to_topics(client, token=moderator.token) as socket:
+        delete_pending_content(dependencies)
+
+        assert receive_topics(socket) == [("reportQueue", None)]
 
 
 def test_finished_deletion_leaves_the_queue(member, dependencies, session):

@@ -1,7 +1,4 @@
-from tests.support.community import (
-    create_post,
-    get_post,
-)
+from tests.support.community import create_post, get_post
 from tests.support.media import upload_image
 
 

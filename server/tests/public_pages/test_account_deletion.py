@@ -44,6 +44,12 @@ def test_checkbox_decides_whether_content_is_deleted(
     assert client.get(f"/posts/{post['id']}").status_code == expected_status
 
 
+def test_result_says_that_content_deletion_is_pending(client, member, emailed_code):
+    response = submit_code(client, member.email, emailed_code, deleteContent="on")
+
+    assert "will be gone within a few minutes" in response.text
+
+
 @pytest.mark.parametrize("malformed_code", ["", "12345", "abcdef"])
 def test_malformed_code_shows_error(client, member, malformed_code):
     response = submit_code(client, member.email, malformed_code)

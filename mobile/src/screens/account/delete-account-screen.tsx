@@ -63,7 +63,12 @@ export function DeleteAccountScreen() {
           <Field control={form.control} name="deleteContent">
             {({ value, onChange }) => (
               <Card variant="muted">
-                <Checkbox label={t('deletion.deleteContent')} value={value} onChange={onChange} />
+                <Checkbox
+                  label={t('deletion.deleteContent')}
+                  description={t('deletion.deleteContentHint')}
+                  value={value}
+                  onChange={onChange}
+                />
               </Card>
             )}
           </Field>
