@@ -8,10 +8,15 @@ const closeListeners: (() => void)[] = [];
 /** Opens Sign-in. Resolves once it has closed, to whether the user signed in. */
 export async function requestSignIn(): Promise<boolean> {
   const previousToken = useSessionStore.getState().token;
-  if (closeListeners.length === 0) openSignInScreen();
+  if (!isSignInRequested()) openSignInScreen();
   await new Promise<void>((resolve) => closeListeners.push(resolve));
   const { token } = useSessionStore.getState();
   return token !== null && token !== previousToken;
+}
+
+/** True while a `requestSignIn` call is pending, and false when a link opened Sign-in. */
+export function isSignInRequested(): boolean {
+  return closeListeners.length > 0;
 }
 
 export function notifySignInClosed(): void {

@@ -97,6 +97,13 @@ describe('signing in', () => {
   });
 });
 
+it('reports no sign-out to a member who opens its link', async () => {
+  await renderScreen('SignIn', { account });
+
+  await screen.findByLabelText('Email');
+  expect(screen.queryByText(/^You’ve been signed out/)).not.toBeOnTheScreen();
+});
+
 describe('after a 401', () => {
   beforeEach(async () => {
     mockApiError('PUT /me', 401, 'UNAUTHENTICATED');

@@ -11,7 +11,7 @@ import type { Account, SignInResult } from '@/lib/api/generated/types.gen';
 import { startSession } from '@/lib/auth/session';
 import { useIsSignedIn } from '@/lib/auth/session-store';
 import { sendCode, type SentCode } from '@/lib/auth/sign-in-code';
-import { notifySignInClosed } from '@/lib/auth/sign-in-prompt';
+import { isSignInRequested, notifySignInClosed } from '@/lib/auth/sign-in-prompt';
 import { getDependencies } from '@/lib/dependencies';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
 
@@ -23,7 +23,7 @@ type Step =
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth');
   const { SignInFooter } = getDependencies();
-  const [hasSessionExpired] = useState(useIsSignedIn());
+  const [hasSessionExpired] = useState(useIsSignedIn() && isSignInRequested());
   const [step, setStep] = useState<Step>({ name: 'email', email: '' });
 
   useEffect(() => notifySignInClosed, []);
