@@ -28,7 +28,10 @@ export function AmendmentFields({ control, request }: AmendmentFieldsProps) {
       {request.type !== 'ingredient' && (
         <IdentityFields control={control} productId={request.product.id} />
       )}
-      <IngredientFields control={control} />
+      <IngredientFields
+        control={control}
+        originalRawMaterials={request.proposedValues.rawMaterials}
+      />
     </View>
   );
 }

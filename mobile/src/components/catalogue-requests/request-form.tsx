@@ -79,7 +79,7 @@ export function RequestForm({ type, initialProduct, query }: RequestFormProps) {
         maxCount={MAX_PHOTO_COUNT}
       />
       {type !== 'ingredient' && <IdentityFields control={form.control} productId={product?.id} />}
-      <IngredientFields control={form.control} />
+      <IngredientFields control={form.control} originalRawMaterials={product?.rawMaterials} />
       <Divider />
       <TextField
         control={form.control}

@@ -4,12 +4,11 @@ import { Divider } from '@/components/ui/divider';
 import { Column } from '@/components/ui/layout';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TextField } from '@/components/ui/text-field';
-import type { ProductFieldProps } from '@/lib/product-form/product-form-schema';
 
 import { AnalysisFields } from './analysis-fields';
-import { LabelSplitPreview } from './label-split-preview';
+import { LabelSplitPreview, type LabelTextProps } from './label-split-preview';
 
-export function IngredientFields({ control }: ProductFieldProps) {
+export function IngredientFields({ control, originalRawMaterials }: LabelTextProps) {
   const { t } = useTranslation('catalogue-requests', { keyPrefix: 'productForm' });
   return (
     <>
@@ -24,7 +23,7 @@ export function IngredientFields({ control }: ProductFieldProps) {
           autoCorrect={false}
           multiline
         />
-        <LabelSplitPreview control={control} />
+        <LabelSplitPreview control={control} originalRawMaterials={originalRawMaterials} />
       </Column>
       <AnalysisFields control={control} />
     </>

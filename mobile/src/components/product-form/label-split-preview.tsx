@@ -1,5 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
@@ -8,16 +8,19 @@ import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { useLabelSplit } from '@/lib/product-form/label-split';
+import { isLabelEdited, useLabelSplit } from '@/lib/product-form/label-split';
 import type { ProductFieldProps } from '@/lib/product-form/product-form-schema';
 
+export interface LabelTextProps extends ProductFieldProps {
+  originalRawMaterials: string[] | undefined;
+}
+
 /** Shows how the server splits the label text, once that text has been edited. */
-export function LabelSplitPreview({ control }: ProductFieldProps) {
+export function LabelSplitPreview({ control, originalRawMaterials }: LabelTextProps) {
   const { t } = useTranslation('catalogue-requests', { keyPrefix: 'productForm' });
-  const labelText = useWatch({ control, name: 'labelText' });
-  const { dirtyFields } = useFormState({ control, name: 'labelText' });
+  const labelText = useWatch({ control, name: 'labelText' }).trim();
   const splitQuery = useLabelSplit(
-    useDebouncedValue(dirtyFields.labelText ? labelText.trim() : ''),
+    useDebouncedValue(isLabelEdited(labelText, originalRawMaterials) ? labelText : ''),
   );
   const rawMaterials = splitQuery.data ?? [];
 

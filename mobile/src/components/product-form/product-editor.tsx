@@ -58,7 +58,7 @@ export function ProductEditor({ latestProduct }: { latestProduct?: ProductDetail
         maxCount={MAX_IMAGE_COUNT}
       />
       <IdentityFields control={form.control} productId={product?.id} />
-      <IngredientFields control={form.control} />
+      <IngredientFields control={form.control} originalRawMaterials={product?.rawMaterials} />
     </ProductForm>
   );
 }

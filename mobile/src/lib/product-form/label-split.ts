@@ -18,12 +18,16 @@ export function useLabelSplit(labelText: string) {
   });
 }
 
+export function isLabelEdited(labelText: string, originalRawMaterials: string[] = []): boolean {
+  return labelText !== joinRawMaterials(originalRawMaterials);
+}
+
 /** An unedited label keeps `originalRawMaterials`, because a second split could differ. */
 export async function resolveLabelFields(
   { labelText, ...fields }: Omit<ProductFormOutput, 'photoUrls' | 'note'>,
   originalRawMaterials: string[] = [],
 ): Promise<LabelFields> {
-  const isEdited = labelText !== joinRawMaterials(originalRawMaterials);
+  const isEdited = isLabelEdited(labelText, originalRawMaterials);
   const rawMaterials = isEdited ? await fetchRawMaterials(labelText) : originalRawMaterials;
   return { ...fields, rawMaterials };
 }

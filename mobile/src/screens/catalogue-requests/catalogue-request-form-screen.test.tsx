@@ -119,6 +119,17 @@ describe('draft', () => {
     expect(getRequests('POST /catalogue-requests')[0]?.body).toMatchObject({ brand: 'Oakbarn' });
   });
 
+  it('shows how its restored label is split', async () => {
+    mockApi('POST /label-splits', { rawMaterials: ['Duck', 'rice'] });
+    await pressButton('Request correction');
+    await fillField('Ingredient list', 'Duck, rice');
+    await pressButton('Close');
+
+    await pressButton('Request correction');
+
+    expect(await screen.findByText('1. Duck')).toBeVisible();
+  });
+
   it('is not restored over a newer version of the product', async () => {
     mockApi('GET /products/1', buildProductDetail({ brand: 'Tumble', version: 2 }));
 
