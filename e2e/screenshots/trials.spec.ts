@@ -23,7 +23,6 @@ test('trial screens of a member', async ({ page, signIn }) => {
     trial: `/trials/${EVENT_IDS.open}`,
     'trial-applied': `/trials/${EVENT_IDS.applied}`,
     'trial-application-form': `/trials/${EVENT_IDS.openWithAllergen}/apply`,
-    'trial-missing': '/trials/999999',
   });
 });
 

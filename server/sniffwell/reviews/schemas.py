@@ -77,7 +77,7 @@ class ReviewCounts(ResponseModel):
 
 class ProductReviewPage(CursorPage[ProductReview]):
     viewer_counts: ReviewCounts | None = Field(
-        description="The product's counts without blocked authors. Null if it has none."
+        description="The counts without blocked authors. Null if no reviewer is blocked."
     )
 
 

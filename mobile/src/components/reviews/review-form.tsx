@@ -14,6 +14,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { OwnReviewStatus, ProductSummary } from '@/lib/api/generated/types.gen';
 import { zUsagePeriod } from '@/lib/api/generated/zod.gen';
+import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 import { showPointAward } from '@/lib/points/show-point-award';
 import {
   buildReviewFormValues,
@@ -24,7 +25,6 @@ import {
   type ReviewFormValues,
 } from '@/lib/reviews/review-form-schema';
 import { getReviewDraftKey, useSaveReview } from '@/lib/reviews/review-mutations';
-import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 
 import { RatingField } from './rating-field';
 import { ReviewPetField } from './review-pet-field';

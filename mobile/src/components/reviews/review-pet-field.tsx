@@ -9,8 +9,8 @@ import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { Field } from '@/components/ui/field';
 import type { ProductSummary, ReviewDetail } from '@/lib/api/generated/types.gen';
-import type { ReviewFormInput, ReviewFormValues } from '@/lib/reviews/review-form-schema';
 import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
+import type { ReviewFormInput, ReviewFormValues } from '@/lib/reviews/review-form-schema';
 
 interface ReviewPetFieldProps {
   form: UseFormReturn<ReviewFormInput, unknown, ReviewFormValues>;

@@ -16,12 +16,12 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { TrialEventDetail } from '@/lib/api/generated/types.gen';
 import { playSuccessHaptic } from '@/lib/feedback/haptics';
 import { showToast } from '@/lib/feedback/toast';
+import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 import { selectPet } from '@/lib/pets/use-selected-pet';
 import { buildTextSchema } from '@/lib/forms/field-schemas';
 import { formatDate, formatDateTime } from '@/lib/text/format-date';
 import { getIneligibilityMessage } from '@/lib/trials/trial-labels';
 import { useCreateTrialApplication } from '@/lib/trials/trial-mutations';
-import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 
 import { AddPetLink } from './add-pet-link';
 

@@ -8,10 +8,10 @@ import { Text } from '@/components/ui/text';
 import type { TrialEventDetail } from '@/lib/api/generated/types.gen';
 import { requestConfirmation } from '@/lib/feedback/confirmation';
 import { showToast } from '@/lib/feedback/toast';
+import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 import { formatDateTime } from '@/lib/text/format-date';
 import { getIneligibilityMessage } from '@/lib/trials/trial-labels';
 import { useWithdrawTrialApplication } from '@/lib/trials/trial-mutations';
-import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 
 import { AddPetLink } from './add-pet-link';
 import { hasWinnerActions, WinnerButtons } from './winner-buttons';

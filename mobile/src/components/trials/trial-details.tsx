@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import type { TrialEventDetail } from '@/lib/api/generated/types.gen';
-import { useOpenProduct } from '@/lib/products/use-open-product';
 import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
+import { useOpenProduct } from '@/lib/products/use-open-product';
 
 import { ApplicationNotice } from './application-notice';
 import { BarNotice } from './bar-notice';

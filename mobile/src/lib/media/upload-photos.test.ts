@@ -46,13 +46,18 @@ it('rejects when one upload fails', async () => {
   await expect(uploadPhotos(['/media/attached.jpg', 'a.jpg'])).rejects.toThrow('Network Error');
 });
 
-it('allows an upload 3 minutes, and other requests 15 seconds', async () => {
+it('allows an upload 3 minutes', async () => {
+  await uploadPhoto('a.jpg');
+
+  expect(getRequests('POST /media')).toMatchObject([{ timeoutMs: 180_000 }]);
+});
+
+it('keeps the 15-second timeout of later requests', async () => {
   configureApiClient('http://127.0.0.1');
   mockApi('GET /pets', { items: [] });
 
   await uploadPhoto('a.jpg');
   await listPets();
 
-  expect(getRequests('POST /media')).toMatchObject([{ timeoutMs: 180_000 }]);
   expect(getRequests('GET /pets')).toMatchObject([{ timeoutMs: 15_000 }]);
 });

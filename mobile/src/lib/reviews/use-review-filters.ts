@@ -7,9 +7,9 @@ import type {
   ProductDetail,
   ReviewCounts,
 } from '@/lib/api/generated/types.gen';
+import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 
 import { useReviewCounts } from './review-queries';
-import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
 
 export interface ReviewFilterState {
   filters: ReviewFilters;

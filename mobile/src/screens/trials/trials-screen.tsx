@@ -16,8 +16,8 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import type { ScreenProps } from '@/constants/routes';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { SPACING } from '@/constants/spacing';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { TrialEventItem } from '@/lib/api/generated/types.gen';
 import { useTrialEvents } from '@/lib/trials/trial-queries';
 
