@@ -20,8 +20,9 @@ const BAG: PackShape = {
 };
 
 const POUCH: PackShape = {
-  bodyPath: 'M22 16h56q4 0 4 4l-7 64q-25 12-50 0l-7-64q0-4 4-4Z',
-  trimPath: 'M18.7 26h62.6l-.4 4H19.1Z',
+  bodyPath:
+    'M21 10h58q4 0 4 4v8l-5 2 5 2-2 62q-31 10-62 0l-2-62 5-2-5-2v-8q0-4 4-4ZM44 16a2.5 2.5 0 0 0 0 5h12a2.5 2.5 0 0 0 0-5Z',
+  trimPath: 'M17.1 29h65.8l-.1 3H17.2ZM18.6 76q31.4 18 62.8 0L81 88q-31 10-62 0Z',
   trimColor: 'packShade',
 };
 
