@@ -11,6 +11,8 @@ interface DraftFormOptions<Input extends FieldValues, Output> {
   schema: ZodType<Output, Input>;
   /** JSON values. They are read once, so a refetch cannot overwrite typing. */
   defaultValues: NoInfer<Input & DefaultValues<Input>>;
+  /** Read once, and stored with the draft. */
+  originalFields?: object;
 }
 
 /** A form that saves each change on the phone, and starts from the saved draft if one exists. */
@@ -18,8 +20,10 @@ export function useDraftForm<Input extends FieldValues, Output>({
   draftKey,
   schema,
   defaultValues,
+  originalFields,
 }: DraftFormOptions<Input, Output>) {
   const [initialValues] = useState(defaultValues);
+  const [initialFields] = useState(originalFields);
   const [restoredValues, setRestoredValues] = useState(() => getDraft(draftKey)?.values);
   const hasDraft = useDraftStore(() => getDraft(draftKey) !== undefined);
   const form = useForm<Input, unknown, Output>({
@@ -34,10 +38,10 @@ export function useDraftForm<Input extends FieldValues, Output>({
         formState: { values: true },
         callback: ({ values }) => {
           if (hashKey([values]) === hashKey([initialValues])) deleteDraft(draftKey);
-          else saveDraft(draftKey, values);
+          else saveDraft(draftKey, values, initialFields);
         },
       }),
-    [subscribe, draftKey, initialValues],
+    [subscribe, draftKey, initialValues, initialFields],
   );
 
   function discardDraft(): void {

@@ -13,7 +13,9 @@ import { RestoredDraftNotice } from '@/components/ui/restored-draft-notice';
 import { TextField } from '@/components/ui/text-field';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import type { CatalogueRequestType, ProductDetail } from '@/lib/api/generated/types.gen';
+import { zLabelValues } from '@/lib/api/generated/zod.gen';
 import { useCreateCatalogueRequest } from '@/lib/catalogue-requests/request-mutations';
+import { getDraft } from '@/lib/drafts/draft-store';
 import { showToast } from '@/lib/feedback/toast';
 import { navigationRef } from '@/lib/navigation/navigation-ref';
 import { hasBarcodeFormat } from '@/lib/product-form/barcode-lookup';
@@ -38,11 +40,12 @@ interface RequestFormProps {
 export function RequestForm({ type, initialProduct, query }: RequestFormProps) {
   const { t } = useTranslation(['catalogue-requests', 'ui']);
   const navigation = useNavigation();
-  // Changes are measured against these values, so a refetch must not replace them.
-  const [product] = useState(initialProduct);
-  // A draft of an earlier version would ask to revert the edits that followed it.
-  const productKey = product ? `${product.id}:${product.version}` : 'new';
-  const draftKey = `catalogue-request:${type}:${productKey}`;
+  const draftKey = `catalogue-request:${type}:${initialProduct?.id ?? 'new'}`;
+  // Changes are measured against the values from which the draft started. Against newer ones, the
+  // request would ask to revert the edits that were made since.
+  const [product] = useState(
+    () => initialProduct && { ...initialProduct, ...getDraft(draftKey)?.originalFields },
+  );
   const { form, hasDraft, isRestored, discardDraft } = useDraftForm({
     draftKey,
     schema: buildProductFormSchema(),
@@ -50,6 +53,7 @@ export function RequestForm({ type, initialProduct, query }: RequestFormProps) {
       ...buildProductFormValues(product),
       ...(query && (hasBarcodeFormat(query) ? { barcode: query } : { name: query })),
     },
+    originalFields: product && zLabelValues.parse(product),
   });
   const createRequest = useCreateCatalogueRequest(type, product, draftKey);
 

@@ -7,6 +7,8 @@ import { useSessionStore } from '@/lib/auth/session-store';
 
 interface Draft {
   values: object;
+  /** The server data from which the form started, if changes are measured against it. */
+  originalFields?: object;
   idempotencyKey: string;
 }
 
@@ -45,9 +47,9 @@ export function getDraft(draftKey: string): Draft | undefined {
   return getOwnerDrafts()?.[draftKey];
 }
 
-export function saveDraft(draftKey: string, values: object): void {
+export function saveDraft(draftKey: string, values: object, originalFields?: object): void {
   const idempotencyKey = getDraft(draftKey)?.idempotencyKey ?? randomUUID();
-  setDraft(draftKey, { values, idempotencyKey });
+  setDraft(draftKey, { values, originalFields, idempotencyKey });
 }
 
 export function renewIdempotencyKey(draftKey: string): void {

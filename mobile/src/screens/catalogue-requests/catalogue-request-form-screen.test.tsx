@@ -130,11 +130,18 @@ describe('draft', () => {
     expect(await screen.findByText('1. Duck')).toBeVisible();
   });
 
-  it('is not restored over a newer version of the product', async () => {
-    mockApi('GET /products/1', buildProductDetail({ brand: 'Tumble', version: 2 }));
+  it('requests only its own change after the product was edited', async () => {
+    const { name } = buildProductDetail();
+    mockApi('GET /products/1', buildProductDetail({ name: 'Renamed', version: 2 }));
 
     await pressButton('Request correction');
+    await pressButton('Send request');
 
-    expect(await screen.findByLabelText('Brand')).toHaveDisplayValue('Tumble');
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('CatalogueRequests'));
+    expect(getRequests('POST /catalogue-requests')[0]?.body).toMatchObject({
+      brand: 'Oakbarn',
+      name,
+      originalFields: { name },
+    });
   });
 });
