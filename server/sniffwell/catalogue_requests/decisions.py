@@ -21,6 +21,7 @@ from sniffwell.products import service as products
 from sniffwell.products.enums import ProductSource
 from sniffwell.products.fields import MAX_IMAGE_COUNT, LabelFields, ProductFields
 from sniffwell.products.models import Product
+from sniffwell.products.names import format_full_name
 from sniffwell.users.models import User
 from sniffwell.users.service import lock_users
 
@@ -122,7 +123,7 @@ def _record_decision(
     after: ProductFields | None,
 ) -> None:
     product = build_requested_product(request)
-    title = f"{product.brand} {product.name}".strip()
+    title = format_full_name(product.brand, product.name)
     notification_type = _NOTIFICATION_TYPES[request.status]
     notify_user(
         session, clock, request.user, notification_type, subject_id=request.id, subject_title=title

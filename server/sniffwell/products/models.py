@@ -10,6 +10,7 @@ from sniffwell.nutrition.aafco import LifeStage
 from sniffwell.nutrition.analysis import Analysis, FoodForm, Nutrient
 from sniffwell.products.barcodes import GTIN_LENGTH
 from sniffwell.products.enums import ProductCategory, ProductSource, ProductSpecies
+from sniffwell.products.names import format_full_name
 
 MAX_NAME_LENGTH = 200
 MAX_BRAND_LENGTH = 100
@@ -65,7 +66,7 @@ class Product(Base):
 
     @property
     def full_name(self) -> str:
-        return f"{self.brand} {self.name}".strip()
+        return format_full_name(self.brand, self.name)
 
 
 class CatalogueRevision(Base):

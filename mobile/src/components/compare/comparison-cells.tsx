@@ -28,6 +28,7 @@ import {
 } from '@/lib/products/comparison-values';
 import { getTargetLabel } from '@/lib/products/product-labels';
 import { useDailyPortion } from '@/lib/products/use-daily-portion';
+import { capitalizeFirstLetter } from '@/lib/text/capitalize-first-letter';
 import { formatNumber } from '@/lib/text/format-number';
 
 const LEADING_RAW_MATERIAL_COUNT = 3;
@@ -126,7 +127,7 @@ export function RawMaterialsCell({ product }: CellProps) {
     <Column gap="xs">
       {product.rawMaterials.slice(0, LEADING_RAW_MATERIAL_COUNT).map((rawMaterial, index) => (
         <Text key={index} variant="hint" numberOfLines={3}>
-          {rawMaterial}
+          {capitalizeFirstLetter(rawMaterial)}
         </Text>
       ))}
     </Column>

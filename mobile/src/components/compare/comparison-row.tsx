@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import type { ProductDetail } from '@/lib/api/generated/types.gen';
+import { getProductShortName } from '@/lib/products/product-names';
 
 import { LABEL_WIDTH, useComparisonLayout } from './use-comparison-layout';
 
@@ -29,7 +30,7 @@ export function ComparisonRow({ label, products, renderCell, emptyCell }: Compar
         {products.map((product) => (
           <Column key={product.id}>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {product.name}
+              {getProductShortName(product)}
             </Text>
             {renderCell(product)}
           </Column>

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
 import { useSelectedPet } from '@/lib/pets/use-selected-pet';
 import { getLifeStageLabel, getProductTypeLabel } from '@/lib/products/product-labels';
+import { getProductShortName } from '@/lib/products/product-names';
 import { formatNumber } from '@/lib/text/format-number';
 
 const PHOTO_HEIGHT_RATIO = 0.86;
@@ -24,7 +25,8 @@ export function ProductOverview({ product }: { product: ProductSummary }) {
   const { width } = useWindowDimensions();
   const pet = useSelectedPet();
   const { reviewCount } = product;
-  const isNameLong = product.name.length > LONG_NAME_LENGTH;
+  const name = getProductShortName(product);
+  const isNameLong = name.length > LONG_NAME_LENGTH;
   return (
     <>
       {product.imageUrls.length > 0 ? (
@@ -47,7 +49,7 @@ export function ProductOverview({ product }: { product: ProductSummary }) {
             </Text>
           )}
           <Text role="heading" variant={isNameLong ? 'section' : 'title'} selectable>
-            {product.name}
+            {name}
           </Text>
           <Row gap="sm" paddingVertical="xs" wrap>
             {reviewCount > 0 && (

@@ -1,6 +1,7 @@
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
+import { getProductShortName } from '@/lib/products/product-names';
 
 interface ProductTitleProps {
   product: Pick<ProductSummary, 'brand' | 'name'>;
@@ -18,7 +19,7 @@ export function ProductTitle({ product, variant = 'body', numberOfLines = 2 }: P
         </Text>
       )}
       <Text variant={variant} weight="semibold" numberOfLines={numberOfLines}>
-        {product.name}
+        {getProductShortName(product)}
       </Text>
     </Column>
   );

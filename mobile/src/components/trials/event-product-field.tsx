@@ -7,7 +7,7 @@ import { ProductPickerSheet } from '@/components/products/product-picker-sheet';
 import { Field } from '@/components/ui/field';
 import { SelectButton } from '@/components/ui/select-button';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
-import { getProductFullName } from '@/lib/products/get-product-full-name';
+import { getProductFullName } from '@/lib/products/product-names';
 import type { TrialEventOutput, TrialEventValues } from '@/lib/trials/trial-event-form-schema';
 
 interface EventProductFieldProps {

@@ -5,7 +5,7 @@ import type { ProductSummary } from '@/lib/api/generated/types.gen';
 import { showErrorToast } from '@/lib/feedback/toast';
 import { i18n } from '@/lib/i18n/i18n';
 
-import { getProductFullName } from './get-product-full-name';
+import { getProductFullName } from './product-names';
 
 /** Opens the system share sheet with the product's name and deep link. */
 export async function shareProduct(product: ProductSummary): Promise<void> {

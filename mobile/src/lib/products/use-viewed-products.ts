@@ -4,7 +4,7 @@ import type { ProductDetail } from '@/lib/api/generated/types.gen';
 import { queryClient } from '@/lib/query/query-client';
 import { foldText } from '@/lib/text/fold-text';
 
-import { getProductFullName } from './get-product-full-name';
+import { getProductFullName } from './product-names';
 
 /** The cached products whose brand and name contain every word of `searchText`, by name. */
 function findViewedProducts(searchText: string): ProductDetail[] {

@@ -22,6 +22,7 @@ import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
 import type { ProductDetail } from '@/lib/api/generated/types.gen';
 import { i18n } from '@/lib/i18n/i18n';
+import { getProductShortName } from '@/lib/products/product-names';
 import { shareProduct } from '@/lib/products/share-product';
 import { getCachedProductSummary } from '@/lib/products/use-open-product';
 import { useProduct } from '@/lib/products/use-product';
@@ -55,7 +56,12 @@ export function ProductScreen({ route }: ScreenProps<'Product'>) {
 
   return (
     <Screen
-      header={<StackHeader title={areTabsPinned ? product?.name : undefined} actions={actions} />}
+      header={
+        <StackHeader
+          title={areTabsPinned && product ? getProductShortName(product) : undefined}
+          actions={actions}
+        />
+      }
     >
       <QueryContent
         query={{ ...productQuery, data: summary }}
