@@ -33,6 +33,8 @@ export function SectionedScrollView({
   const scrollViewRef = useRef<ScrollView>(null);
   const headerHeight = useRef(0);
   const sectionHeights = useRef(new Map<string, number>());
+  /** The tab pressed since the last drag. */
+  const pressedValue = useRef<string>(undefined);
   const [currentValue, setCurrentValue] = useState<string>();
 
   /** The scroll offset at which the section starts directly below the pinned tabs. */
@@ -48,16 +50,23 @@ export function SectionedScrollView({
 
   function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const activationOffset = contentOffset.y + ACTIVATION_DISTANCE;
-    // A short last section never reaches the tabs, so the end of the page selects it.
+    // Short final sections never reach the tabs, so the end of the page selects one of them.
     const isAtEnd = activationOffset + layoutMeasurement.height >= contentSize.height;
     const reachedSections = sections.filter(
       ({ value }) => isAtEnd || getSectionOffset(value) <= activationOffset,
     );
-    setCurrentValue(reachedSections.at(-1)?.value);
+    const pressedSection = reachedSections.find(
+      ({ value }) =>
+        value === pressedValue.current &&
+        getSectionOffset(value) + ACTIVATION_DISTANCE >= contentOffset.y,
+    );
+    setCurrentValue((pressedSection ?? reachedSections.at(-1))?.value);
     onTabsPinnedChange(contentOffset.y >= headerHeight.current);
   }
 
   function scrollToSection(value: string): void {
+    pressedValue.current = value;
+    setCurrentValue(value);
     scrollViewRef.current?.scrollTo({ y: getSectionOffset(value) });
   }
 
@@ -75,6 +84,7 @@ export function SectionedScrollView({
         ref={scrollViewRef}
         refreshControl={refreshControl}
         scrollEventThrottle={16}
+        onScrollBeginDrag={() => (pressedValue.current = undefined)}
         onScroll={(event) => trackScroll(event.nativeEvent)}
       >
         <View onLayout={(event) => (headerHeight.current = event.nativeEvent.layout.height)}>
