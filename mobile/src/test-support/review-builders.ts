@@ -42,5 +42,6 @@ export function buildOwnReviewStatus(overrides: Partial<OwnReviewStatus> = {}): 
 /** One product, ranked within `segment`, or as a top product when `segment` is null. */
 export function buildRecommendationList(segment: Segment | null): RecommendationList {
   const segmentRating = segment && { avgRating: 4.79, reviewCount: 24, score: 15.4 };
-  return { items: [{ ...buildProductSummary(), segmentRating }], segment };
+  const product = buildProductSummary({ avgRating: 4.6, reviewCount: 94 });
+  return { items: [{ ...product, segmentRating }], segment };
 }

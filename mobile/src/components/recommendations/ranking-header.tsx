@@ -6,31 +6,33 @@ import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/spacing';
-import type { Segment } from '@/lib/api/generated/types.gen';
-import { formatSegmentName } from '@/lib/recommendations/segment-labels';
+import type { RecommendationList, Segment } from '@/lib/api/generated/types.gen';
+import { formatSegmentName, formatTopProductsTitle } from '@/lib/recommendations/segment-labels';
 import { useRecommendationTarget } from '@/lib/recommendations/use-recommendations';
 
 import { AddPetCard } from './add-pet-card';
 
 interface RankingHeaderProps {
   segment: Segment;
-  /** Whether the list holds the species' top products instead of the ranking of `segment`. */
-  isFallback: boolean;
+  recommendations: RecommendationList;
 }
 
 /** Says what the list below it is based on. */
-export function RankingHeader({ segment, isFallback }: RankingHeaderProps) {
+export function RankingHeader({ segment, recommendations }: RankingHeaderProps) {
   const { t } = useTranslation('recommendations');
   const { pet, species } = useRecommendationTarget();
+  const topProductsTitle = formatTopProductsTitle(species, recommendations.items[0]);
   if (!pet) {
     return (
       <Column gap="lg" style={styles.header}>
         <AddPetCard />
-        <SectionHeader title={t(`topRated.${species}`)} />
+        <SectionHeader title={topProductsTitle} />
       </Column>
     );
   }
 
+  // The list then holds the species' top products instead of the ranking of `segment`.
+  const isFallback = recommendations.segment === null;
   const pets = formatSegmentName(pet, segment);
   const sentences = [
     !isFallback && t('rankingMessage'),
@@ -42,9 +44,7 @@ export function RankingHeader({ segment, isFallback }: RankingHeaderProps) {
         <Notice title={t('notEnoughData.title')} message={t('notEnoughData.message', { pets })} />
       )}
       <Column gap="xxs">
-        <SectionHeader
-          title={isFallback ? t(`topRated.${species}`) : t('rankingTitle', { pets })}
-        />
+        <SectionHeader title={isFallback ? topProductsTitle : t('rankingTitle', { pets })} />
         {sentences.length > 0 && (
           <Text variant="hint" color="textSecondary">
             {sentences.join(' ')}

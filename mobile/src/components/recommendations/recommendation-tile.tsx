@@ -30,7 +30,7 @@ export function RecommendationTile({ product, rank, reason }: RecommendationTile
   return (
     <Touchable onPress={() => openProduct(product)} style={{ width, gap: SPACING.sm }}>
       <ProductImage product={product} size={width} />
-      <RankBadge rank={rank} />
+      {product.reviewCount > 0 && <RankBadge rank={rank} />}
       <Column gap="xs">
         <ProductTitle product={product} variant="label" />
         <ProductRating product={product} />

@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { QueryContent } from '@/components/ui/query-content';
 import { SectionHeader } from '@/components/ui/section-header';
 import { GUTTER, SPACING } from '@/constants/spacing';
-import { formatReason } from '@/lib/recommendations/segment-labels';
+import { formatReason, formatTopProductsTitle } from '@/lib/recommendations/segment-labels';
 import {
   useRecommendations,
   useRecommendationTarget,
@@ -25,6 +25,9 @@ export function RecommendationsSection() {
   const navigation = useNavigation();
   const { pet, species } = useRecommendationTarget();
   const recommendationsQuery = useRecommendations();
+  const title = pet
+    ? t('pickedFor', { name: pet.name })
+    : formatTopProductsTitle(species, recommendationsQuery.data?.items[0]);
   const skeleton = (
     <Row style={[styles.tiles, styles.skeleton]}>
       <RecommendationTileSkeleton />
@@ -36,10 +39,7 @@ export function RecommendationsSection() {
   return (
     <Column gap="sm">
       <Column paddingHorizontal="lg">
-        <SectionHeader
-          title={pet ? t('pickedFor', { name: pet.name }) : t(`topRated.${species}`)}
-          onSeeAll={() => navigation.navigate('Recommendations')}
-        />
+        <SectionHeader title={title} onSeeAll={() => navigation.navigate('Recommendations')} />
       </Column>
       <TargetChips />
       <QueryContent query={recommendationsQuery} skeleton={skeleton} isCompact>

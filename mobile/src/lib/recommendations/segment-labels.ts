@@ -1,4 +1,9 @@
-import type { PetDetail, RecommendedProduct, Segment } from '@/lib/api/generated/types.gen';
+import type {
+  PetDetail,
+  RecommendedProduct,
+  Segment,
+  Species,
+} from '@/lib/api/generated/types.gen';
 import { i18n } from '@/lib/i18n/i18n';
 import { formatNumber } from '@/lib/text/format-number';
 
@@ -20,6 +25,16 @@ export function formatSegmentName(pet: PetDetail, segment: Segment): string {
   return pet.breedName === MIXED_BREED_NAME
     ? i18n.t(`recommendations:mixedBreeds.${pet.species}`)
     : pluralizeBreedName(pet.breedName);
+}
+
+/** Unreviewed products sort last, so an unreviewed `firstProduct` means that none is rated. */
+export function formatTopProductsTitle(
+  species: Species,
+  firstProduct?: RecommendedProduct,
+): string {
+  return firstProduct?.reviewCount === 0
+    ? i18n.t(`recommendations:unrated.${species}`)
+    : i18n.t(`recommendations:topRated.${species}`);
 }
 
 /** "24 Shiba Inus gave it 4.8". A top product of the species has no reason. */

@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildAccount, buildPet } from '@/test-support/builders';
 import { pressButton } from '@/test-support/form-actions';
 import { getRequests, mockApi } from '@/test-support/mock-api';
+import { buildProductSummary } from '@/test-support/product-builders';
 import { getCurrentRoute, renderScreen } from '@/test-support/render-screen';
 import { buildRecommendationList } from '@/test-support/review-builders';
 
@@ -55,4 +56,22 @@ it('lets a guest choose the species', async () => {
 
   expect(await screen.findByText('Top rated for cats')).toBeOnTheScreen();
   expect(getRequests(ROUTE).at(-1)?.query).toEqual({ species: 'cat' });
+});
+
+describe.each(['Home', 'Recommendations'] as const)('%s with no reviewed product', (routeName) => {
+  beforeEach(async () => {
+    const product = { ...buildProductSummary({ reviewCount: 0 }), segmentRating: null };
+    mockApi(ROUTE, { items: [product], segment: null });
+    await renderScreen(routeName);
+    await userEvent.press(await screen.findByRole('radio', { name: 'Dogs' }));
+    await screen.findByText('Salmon & Sweet Potato Adult');
+  });
+
+  it('does not call the products top rated', () => {
+    expect(screen.getByRole('heading', { name: 'Products for dogs' })).toBeOnTheScreen();
+  });
+
+  it('shows no rank', () => {
+    expect(screen.queryByText('1')).not.toBeOnTheScreen();
+  });
 });

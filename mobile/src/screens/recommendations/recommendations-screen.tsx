@@ -49,9 +49,7 @@ export function RecommendationsScreen() {
         variant="cards"
         query={recommendationsQuery}
         header={
-          recommendations && (
-            <RankingHeader segment={segment} isFallback={recommendations.segment === null} />
-          )
+          recommendations && <RankingHeader segment={segment} recommendations={recommendations} />
         }
         renderItem={({ item, index }) => (
           <ProductCard
