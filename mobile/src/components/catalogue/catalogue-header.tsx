@@ -3,11 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SpeciesTabs } from '@/components/products/species-tabs';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
 import { SearchField } from '@/components/ui/search-field';
-import { UnderlineTabs } from '@/components/ui/underline-tabs';
 import { GUTTER, SPACING } from '@/constants/spacing';
+import type { Species } from '@/lib/api/generated/types.gen';
+import { usePets } from '@/lib/pets/use-pets';
+import { selectPet, useSelectedPet } from '@/lib/pets/use-selected-pet';
 import { recordSearch } from '@/lib/products/recent-searches-store';
 
 import { type FilterControlProps, FilterSheet } from './filter-sheet';
@@ -25,11 +28,18 @@ export function CatalogueHeader({
 }: CatalogueHeaderProps) {
   const { t } = useTranslation('products');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const speciesOptions = [
-    { value: undefined, label: t('catalogue.allSpecies') },
-    { value: 'dog', label: t('species.dog') },
-    { value: 'cat', label: t('species.cat') },
-  ] as const;
+  const { data: pets } = usePets();
+  const selectedPet = useSelectedPet();
+  const isHidingAllergens =
+    filters.excludesAvoidedAllergens && Boolean(selectedPet?.avoidedAllergens.length);
+
+  // The allergen filter and Product use the selected pet, so it follows the listed species.
+  function selectSpecies(species: Species | undefined): void {
+    const matchingPet = pets?.find((pet) => pet.species === species);
+    if (matchingPet && selectedPet?.species !== species) selectPet(matchingPet.id);
+    onFiltersChange({ ...filters, species });
+  }
+
   return (
     <>
       <Row gap="xs" style={styles.searchRow}>
@@ -45,15 +55,11 @@ export function CatalogueHeader({
           icon={SlidersHorizontal}
           size={22}
           label={t('filters.title')}
-          hasDot={filters.lifeStage !== undefined || filters.excludesAvoidedAllergens}
+          hasDot={filters.lifeStage !== undefined || isHidingAllergens}
           onPress={() => setIsSheetVisible(true)}
         />
       </Row>
-      <UnderlineTabs
-        options={speciesOptions}
-        value={filters.species}
-        onChange={(species) => onFiltersChange({ ...filters, species })}
-      />
+      <SpeciesTabs value={filters.species} onChange={selectSpecies} />
       <FilterSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

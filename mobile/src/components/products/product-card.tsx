@@ -12,8 +12,8 @@ import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/spacing';
 import { createStyles } from '@/hooks/create-styles';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
-import { useSelectedPet } from '@/lib/pets/use-selected-pet';
-import { findAllergenWarnings, isMadeForSpecies, isUncheckedForPet } from '@/lib/products/pet-fit';
+import { useEligiblePets } from '@/lib/pets/use-eligible-pets';
+import { findAllergenWarnings, isUncheckedForPet } from '@/lib/products/pet-fit';
 import { getProductTypeLabel, getTargetLabel } from '@/lib/products/product-labels';
 import { useOpenProduct } from '@/lib/products/use-open-product';
 
@@ -37,7 +37,7 @@ interface ProductCardProps {
   onOpen?: () => void;
 }
 
-/** A list card that opens Product and warns about what the selected pet avoids. */
+/** A list card that opens Product and warns about what the member's pet avoids. */
 export const ProductCard = memo(function ProductCard({
   product,
   rank,
@@ -47,10 +47,8 @@ export const ProductCard = memo(function ProductCard({
   const { t } = useTranslation('products');
   const styles = useStyles();
   const openProduct = useOpenProduct();
-  const selectedPet = useSelectedPet();
   // A card does not name the pet, so a dog's warning on a cat food would be read as the cat's.
-  const pet =
-    selectedPet && isMadeForSpecies(product, selectedPet.species) ? selectedPet : undefined;
+  const { defaultPet: pet } = useEligiblePets(product);
   const warnings = findAllergenWarnings(product, pet);
   // Large text makes the card so tall that a photo of its height would be cropped to a strip.
   const hasLargeText = useHasLargeText();
@@ -75,7 +73,7 @@ export const ProductCard = memo(function ProductCard({
         size={hasWidePhoto ? IMAGE_SIZE : ILLUSTRATION_SIZE}
         style={hasLargeText ? styles.thumbnail : [styles.image, hasWidePhoto && styles.photo]}
       />
-      {rank !== undefined && <RankBadge rank={rank} />}
+      {rank !== undefined && product.reviewCount > 0 && <RankBadge rank={rank} />}
       <Column fill gap="xs" padding="md" justify="center">
         <ProductTitle product={product} numberOfLines={MAX_NAME_LINE_COUNT} />
         <ProductRating product={product} />

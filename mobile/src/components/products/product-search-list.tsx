@@ -12,14 +12,16 @@ import { IsInsideSheetContext } from '@/components/ui/sheet';
 import { SheetQueryList } from '@/components/ui/sheet-query-list';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import type { ProductSummary } from '@/lib/api/generated/types.gen';
+import { zSpecies } from '@/lib/api/generated/zod.gen';
 import { getProductTypeLabel, getTargetLabel } from '@/lib/products/product-labels';
 import { type ProductSearch, useProductSearch } from '@/lib/products/use-product-search';
 
 import { ProductRow } from './product-row';
+import { SpeciesTabs } from './species-tabs';
 
 export interface ProductSearchListProps {
   onSelect: (product: ProductSummary) => void;
-  /** Narrows the products that are listed before any text is typed. */
+  /** Narrows the products that are listed before any text is typed, and sets the initial tab. */
   suggestionFilters?: ProductSearch;
 }
 
@@ -33,7 +35,10 @@ export function ProductSearchList({
   const List = use(IsInsideSheetContext) ? SheetQueryList : QueryList;
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
-  const productsQuery = useProductSearch(query === '' ? suggestionFilters : { query });
+  const [species, setSpecies] = useState(zSpecies.safeParse(suggestionFilters.species).data);
+  const productsQuery = useProductSearch(
+    query === '' ? { ...suggestionFilters, species } : { query, species },
+  );
   const renderProduct = useCallback(
     ({ item }: { item: ProductSummary }) => (
       <Column paddingHorizontal="lg">
@@ -56,8 +61,9 @@ export function ProductSearchList({
           placeholder={t('catalogue.searchPlaceholder')}
         />
       </Column>
+      <SpeciesTabs value={species} onChange={setSpecies} />
       <List
-        key={query}
+        key={[query, species].join()}
         variant="plain"
         hasFloatingButton={hasFloatingButton}
         query={productsQuery}

@@ -161,3 +161,32 @@ it('searches the viewed products while offline, ignoring accents', async () => {
 
   expect(await screen.findByTestId('product-card')).toHaveTextContent(/Duck Stew/);
 });
+
+it('does not repeat the brand in the name on a card', async () => {
+  mockApi('GET /products', buildProductPage([{ ...duckStew, name: 'Northpaw Duck Stew' }]));
+
+  await renderScreen('Catalogue');
+
+  expect(await screen.findByText('Duck Stew')).toBeOnTheScreen();
+});
+
+describe('with a selected cat and a dog that avoids chicken', () => {
+  beforeEach(async () => {
+    const cat = buildPet({ id: '1', name: 'Olive', species: 'cat', avoidedAllergens: [] });
+    const dog = buildPet({ id: '2', name: 'Biscuit', avoidedAllergens: ['chicken'] });
+    mockApi('GET /pets', { items: [cat, dog] });
+    await renderScreen('Catalogue', { account: buildAccount() });
+    await screen.findByText('Salmon Kibble');
+  });
+
+  it('shows the dog’s warning on a dog food', async () => {
+    expect(await screen.findByLabelText('Contains chicken')).toBeOnTheScreen();
+  });
+
+  it('offers the dog’s allergen filter on the Dogs tab', async () => {
+    await userEvent.press(screen.getByRole('tab', { name: 'Dogs' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Filters' }));
+
+    expect(await screen.findByText('Hide what Biscuit avoids')).toBeOnTheScreen();
+  });
+});

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { addToComparison } from '@/lib/products/compare-store';
 import { buildAccount, buildPet } from '@/test-support/builders';
-import { mockApi, mockApiError } from '@/test-support/mock-api';
+import { fillField, pressButton } from '@/test-support/form-actions';
+import { getRequests, mockApi, mockApiError } from '@/test-support/mock-api';
 import {
   buildNutrientRow,
   buildProductAllergen,
@@ -97,4 +98,37 @@ it('offers a new comparison when a product does not exist', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Start a new comparison' }));
 
   expect(screen.getByText('Compare foods side by side')).toBeOnTheScreen();
+});
+
+it('capitalizes the first ingredients', async () => {
+  mockApi('GET /products/1', buildProductDetail({ rawMaterials: ['Salmon', 'pea fiber'] }));
+  addToComparison('1');
+
+  await renderScreen('Compare');
+
+  expect(await screen.findByText('Pea fiber')).toBeOnTheScreen();
+});
+
+describe('a search in the picker', () => {
+  function getLastSearch() {
+    return getRequests('GET /products').at(-1)?.query;
+  }
+
+  beforeEach(async () => {
+    mockApi('GET /products', buildProductPage([]));
+    addToComparison('1');
+    await renderScreen('Compare');
+    await pressButton('Add one to compare');
+    await fillField('Name, brand or barcode', 'senior');
+  });
+
+  it('is limited to the species of the first product', async () => {
+    await waitFor(() => expect(getLastSearch()).toMatchObject({ query: 'senior', species: 'dog' }));
+  });
+
+  it('covers both species on the All tab', async () => {
+    await userEvent.press(screen.getByRole('tab', { name: 'All' }));
+
+    await waitFor(() => expect(getLastSearch()).toEqual({ query: 'senior', page: '1' }));
+  });
 });
