@@ -1,5 +1,5 @@
 import type { AuditEntryDetail } from '@/lib/api/generated/types.gen';
-import { zReportTargetType } from '@/lib/api/generated/zod.gen';
+import { zInquiryCategory, zReportTargetType } from '@/lib/api/generated/zod.gen';
 import { i18n } from '@/lib/i18n/i18n';
 import { formatDateTime } from '@/lib/text/format-date';
 import { getDisplayName } from '@/lib/text/get-display-name';
@@ -10,8 +10,10 @@ export function formatAuditAction({ action, after }: AuditEntryDetail): string {
   return i18n.t(`moderator:auditLog.actions.${action}`, { noun });
 }
 
-/** The title is empty when the subject is a member who has deleted their account. */
-export function formatAuditSubject({ subjectTitle }: AuditEntryDetail): string {
+/** An inquiry's title is its category. A member's is empty once they have deleted their account. */
+export function formatAuditSubject({ action, subjectTitle }: AuditEntryDetail): string {
+  const category = zInquiryCategory.safeParse(subjectTitle.toLowerCase()).data;
+  if (action === 'inquiryAnswered' && category) return i18n.t(`inquiries:categories.${category}`);
   return subjectTitle || getDisplayName({ nickname: null });
 }
 
