@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildAccount } from '@/test-support/builders';
+import { buildPost } from '@/test-support/community-builders';
 import { pressButton, pressDialogButton } from '@/test-support/form-actions';
 import { getRequests, mockApi } from '@/test-support/mock-api';
 import { renderScreen } from '@/test-support/render-screen';
@@ -22,6 +23,27 @@ it('requests deletion of the content when the checkbox is set', async () => {
   await deleteAccount();
 
   expect(getRequests('DELETE /me')).toMatchObject([{ query: { deleteContent: 'true' } }]);
+});
+
+it('says that the content is deleted when the checkbox is set', async () => {
+  await userEvent.press(screen.getByRole('checkbox'));
+
+  expect(screen.getByText(/^Your reviews, posts and comments/)).toHaveTextContent(
+    'Your reviews, posts and comments are deleted too.',
+  );
+});
+
+it('removes a post from Home after the server has deleted the content', async () => {
+  const post = buildPost({ title: 'Beach day' });
+  mockApi('GET /posts', { items: [post], nextCursor: null });
+  await userEvent.press(screen.getByRole('checkbox'));
+  await deleteAccount();
+  await screen.findByText('Beach day');
+  mockApi('GET /posts', { items: [], nextCursor: null });
+
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
 });
 
 it('deletes the token', async () => {

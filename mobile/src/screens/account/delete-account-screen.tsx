@@ -2,7 +2,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Coins from 'lucide-react-native/icons/coins';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Trash from 'lucide-react-native/icons/trash';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MemberGate } from '@/components/auth/member-gate';
@@ -20,17 +20,17 @@ import { useDeleteAccount } from '@/lib/account/use-delete-account';
 import { requestConfirmation } from '@/lib/feedback/confirmation';
 import { showToast } from '@/lib/feedback/toast';
 
-const CONSEQUENCES = [
-  { name: 'personalData', icon: Trash },
-  { name: 'points', icon: Coins },
-  { name: 'content', icon: MessageSquareText },
-  { name: 'email', icon: CalendarX },
-] as const;
-
 export function DeleteAccountScreen() {
   const { t } = useTranslation(['account', 'common']);
   const deleteAccount = useDeleteAccount();
   const form = useForm({ defaultValues: { deleteContent: false } });
+  const deletesContent = useWatch({ control: form.control, name: 'deleteContent' });
+  const consequences = [
+    { name: 'personalData', icon: Trash },
+    { name: 'points', icon: Coins },
+    { name: deletesContent ? 'deletedContent' : 'content', icon: MessageSquareText },
+    { name: 'email', icon: CalendarX },
+  ] as const;
 
   async function confirmDeletion(values: { deleteContent: boolean }): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -54,7 +54,7 @@ export function DeleteAccountScreen() {
           onSubmit={confirmDeletion}
         >
           <StepHeading title={t('deletion.heading')} message={t('deletion.message')} />
-          {CONSEQUENCES.map(({ name, icon }) => (
+          {consequences.map(({ name, icon }) => (
             <Row key={name} gap="md">
               <IconCircle icon={icon} />
               <Text fill>{t(`deletion.consequences.${name}`)}</Text>
